@@ -1,0 +1,63 @@
+import * as v from "valibot";
+
+import {
+  booleanSchema,
+  createIntegerSchema,
+  dateSchema,
+  hexColorSchema,
+  timeOfDaySchema,
+  uriSchema,
+} from "./fieldSchemas";
+
+export const MAX_ALARM_COUNT = 100;
+export const MAX_LABEL_LENGTH = 40;
+
+export const ALARM_RANGES = {
+  snoozeMin: { min: 1, max: 30 },
+  brightnessRampDurationMin: { min: 5, max: 30 },
+} as const;
+
+/** Counts code points, so that a character outside the BMP counts once. */
+export function getLabelLength(label: string): number {
+  return Array.from(label).length;
+}
+
+const LABEL_MESSAGE = `must be a string of at most ${MAX_LABEL_LENGTH} characters`;
+
+/** The fields that Alarm Edit, the portal and a backup file can set. */
+export const alarmFieldsSchema = v.strictObject(
+  {
+    time: timeOfDaySchema,
+    /** Ascending weekdays, 0 for Sunday. Empty for a one-time alarm. */
+    days: v.pipe(
+      v.array(createIntegerSchema({ min: 0, max: 6 }), "must be an array of integers from 0 to 6"),
+      v.transform((days) => [...new Set(days)].sort((first, second) => first - second)),
+    ),
+    label: v.pipe(
+      v.string(LABEL_MESSAGE),
+      v.check((label) => getLabelLength(label) <= MAX_LABEL_LENGTH, LABEL_MESSAGE),
+    ),
+    enabled: booleanSchema,
+    snoozeMin: createIntegerSchema(ALARM_RANGES.snoozeMin),
+    /** A built-in tone or a track of the media index. Null selects the default tone. */
+    soundUri: v.nullable(uriSchema),
+    fullVolume: booleanSchema,
+    vibrate: booleanSchema,
+    overlayBg: hexColorSchema,
+    overlayFg: hexColorSchema,
+    brightnessRampDurationMin: v.nullable(
+      createIntegerSchema(ALARM_RANGES.brightnessRampDurationMin),
+    ),
+    /** Occurrences on or before this local date are skipped. */
+    skipNextDate: v.nullable(dateSchema),
+  },
+  "must be an object",
+);
+
+export type AlarmFields = v.InferOutput<typeof alarmFieldsSchema>;
+
+export interface Alarm extends AlarmFields {
+  id: string;
+  /** Epoch milliseconds. */
+  snoozeUntil: number | null;
+}
