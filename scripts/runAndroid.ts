@@ -1,0 +1,3 @@
+import { runExpo } from "./android/runCommand";
+
+runExpo(["run:android", ...process.argv.slice(2)]);
