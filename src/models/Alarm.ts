@@ -4,6 +4,7 @@ import {
   booleanSchema,
   createIntegerSchema,
   dateSchema,
+  epochMsSchema,
   hexColorSchema,
   timeOfDaySchema,
   uriSchema,
@@ -11,6 +12,9 @@ import {
 
 export const MAX_ALARM_COUNT = 100;
 export const MAX_LABEL_LENGTH = 40;
+
+export const INITIAL_ALARM_TIME = "07:00";
+export const INITIAL_RAMP_DURATION_MIN = 15;
 
 export const ALARM_RANGES = {
   snoozeMin: { min: 1, max: 30 },
@@ -54,10 +58,29 @@ export const alarmFieldsSchema = v.strictObject(
   "must be an object",
 );
 
+export const alarmPatchSchema = v.partial(alarmFieldsSchema);
+
 export type AlarmFields = v.InferOutput<typeof alarmFieldsSchema>;
 
-export interface Alarm extends AlarmFields {
-  id: string;
-  /** Epoch milliseconds. */
-  snoozeUntil: number | null;
+/** The fields that only the app sets. Instants are epoch milliseconds. */
+export const alarmStatusSchema = v.object({
+  id: v.pipe(v.string(), v.nonEmpty()),
+  snoozeUntil: v.nullable(epochMsSchema),
+  /**
+   * Occurrences on or before this local date have been handled. The outcome is "none" if the date
+   * only marks when the alarm was set.
+   */
+  lastOccurrence: v.object({ date: dateSchema, outcome: v.picklist(["none", "rang", "missed"]) }),
+  /** A due occurrence or snooze that has no answer yet. `startedMs` is null while it is queued. */
+  ring: v.nullable(v.object({ dueMs: epochMsSchema, startedMs: v.nullable(epochMsSchema) })),
+});
+
+export type Alarm = AlarmFields & v.InferOutput<typeof alarmStatusSchema>;
+
+/** Returns the editable fields of `alarm`, without its status. */
+export function getAlarmFields(alarm: Alarm): AlarmFields {
+  const fieldEntries = Object.entries(alarm).filter(
+    ([field]) => field in alarmFieldsSchema.entries,
+  );
+  return Object.fromEntries(fieldEntries) as AlarmFields;
 }

@@ -1,14 +1,33 @@
+import { ValidationError } from "./validation";
+
 /** Channels from 0 to 255. */
 type Rgb = [red: number, green: number, blue: number];
 
 export const COLOR_SWATCHES = {
-  digitColor: { white: "#F2F0FA", periwinkle: "#C0C1FF", amber: "#FFB74D", green: "#9FD8AF" },
-  overlayBg: { indigo: "#22237C", rust: "#7A2E0E", teal: "#0B4F4A", sand: "#FFD9A0" },
-  overlayFg: { lavender: "#E1E0FF", white: "#FFFFFF", sand: "#FFD9A0", black: "#000000" },
+  digitColor: [
+    { name: "white", color: "#F2F0FA" },
+    { name: "periwinkle", color: "#C0C1FF" },
+    { name: "amber", color: "#FFB74D" },
+    { name: "green", color: "#9FD8AF" },
+  ],
+  overlayBg: [
+    { name: "indigo", color: "#22237C" },
+    { name: "rust", color: "#7A2E0E" },
+    { name: "teal", color: "#0B4F4A" },
+    { name: "sand", color: "#FFD9A0" },
+  ],
+  overlayFg: [
+    { name: "lavender", color: "#E1E0FF" },
+    { name: "white", color: "#FFFFFF" },
+    { name: "sand", color: "#FFD9A0" },
+    { name: "black", color: "#000000" },
+  ],
 } as const;
 
+export type Swatch = (typeof COLOR_SWATCHES)[keyof typeof COLOR_SWATCHES][number];
+
 /** WCAG 2 level AA for text. */
-export const MIN_CONTRAST_RATIO = 4.5;
+const MIN_CONTRAST_RATIO = 4.5;
 
 export function parseHexColor(hexColor: string): Rgb {
   const parseChannel = (index: number): number => parseInt(hexColor.slice(index, index + 2), 16);
@@ -45,4 +64,18 @@ export function getContrastRatio(firstColor: string, secondColor: string): numbe
 
 export function hasReadableContrast(firstColor: string, secondColor: string): boolean {
   return getContrastRatio(firstColor, secondColor) >= MIN_CONTRAST_RATIO;
+}
+
+/** Throws a `ValidationError` for `field` if `textColor` cannot be read on `backgroundColor`. */
+export function assertReadableContrast(
+  field: string,
+  textColor: string,
+  backgroundColor: string,
+): void {
+  if (!hasReadableContrast(textColor, backgroundColor)) {
+    throw new ValidationError(
+      field,
+      `must have a contrast ratio of at least ${MIN_CONTRAST_RATIO} on ${backgroundColor}, received "${textColor}"`,
+    );
+  }
 }

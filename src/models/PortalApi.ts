@@ -49,8 +49,10 @@ export type SettingsResponse = Omit<Settings, "remotePin">;
 export interface AlarmResponse extends AlarmFields {
   id: string;
   snoozeUntil: number | null;
-  /** The next regular occurrence, or null if the alarm is disabled. */
+  /** The next regular occurrence, or null if there is none. */
   nextOccurrenceMs: number | null;
+  /** Whether `skipNextDate` still skips a future occurrence. */
+  skipActive: boolean;
 }
 
 export interface AlarmListResponse {

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { ALARM_RANGES } from "./Alarm";
+import { ALARM_RANGES, type AlarmFields } from "./Alarm";
 import {
   booleanSchema,
   createEnumSchema,
@@ -134,4 +134,39 @@ export const INITIAL_SETTINGS: Settings = {
 export function getNextPlaybackMode(mode: PlaybackMode): PlaybackMode {
   const modes = SETTING_OPTIONS.playbackMode;
   return modes[(modes.indexOf(mode) + 1) % modes.length];
+}
+
+/** The time that a schedule starts with when it is switched on. */
+export const INITIAL_SCHEDULE_TIMES = {
+  nightDimTime: "22:30",
+  morningBrightTime: "07:00",
+  musicStopTime: "23:00",
+} as const;
+
+/** Returns the fields that a new alarm at `time` starts with. */
+export function createAlarmFields(
+  settings: Omit<Settings, "remotePin">,
+  time: string,
+): AlarmFields {
+  return {
+    time,
+    days: [],
+    label: "",
+    enabled: true,
+    snoozeMin: settings.defaultSnoozeMin,
+    soundUri: settings.defaultSoundUri,
+    fullVolume: settings.defaultFullVolume,
+    vibrate: settings.defaultVibrate,
+    overlayBg: settings.defaultOverlayBg,
+    overlayFg: settings.defaultOverlayFg,
+    brightnessRampDurationMin: null,
+    skipNextDate: null,
+  };
+}
+
+export function omitPin({
+  remotePin: _remotePin,
+  ...settings
+}: Settings): Omit<Settings, "remotePin"> {
+  return settings;
 }

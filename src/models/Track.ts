@@ -1,3 +1,5 @@
+export const MAX_QUERY_LENGTH = 200;
+
 /** An audio file of the media index. Tracks are never stored. */
 export interface Track {
   uri: string;

@@ -22,7 +22,7 @@ export function createNumberSchema({ min, max }: NumberRange): v.GenericSchema<n
   return v.pipe(v.number(message), v.minValue(min, message), v.maxValue(max, message));
 }
 
-export function createEnumSchema<Option extends string>(
+export function createEnumSchema<const Option extends string>(
   options: readonly Option[],
 ): v.GenericSchema<Option> {
   return v.picklist(options, `must be one of ${options.join(", ")}`);
@@ -45,10 +45,10 @@ export const timeOfDaySchema = createPatternSchema(
   "must be a time from 00:00 to 23:59 (HH:MM)",
 );
 
-const DATE_MESSAGE = "must be a calendar date (YYYY-MM-DD)";
+const DATE_MESSAGE = "must be a calendar date (YYYY-MM-DD) from 1900 to 2199";
 
 export const dateSchema = v.pipe(
-  createPatternSchema(/^\d{4}-\d{2}-\d{2}$/, DATE_MESSAGE),
+  createPatternSchema(/^(19|20|21)\d{2}-\d{2}-\d{2}$/, DATE_MESSAGE),
   v.check(isCalendarDate, DATE_MESSAGE),
 );
 
@@ -65,3 +65,5 @@ export const uriSchema = v.pipe(
   v.nonEmpty(URI_MESSAGE),
   v.maxLength(MAX_URI_LENGTH, URI_MESSAGE),
 );
+
+export const epochMsSchema = createNumberSchema({ min: 0, max: Date.UTC(9999, 0) });
