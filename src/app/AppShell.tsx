@@ -1,0 +1,45 @@
+import { useAtomValue } from "jotai";
+import { type ReactNode, useMemo } from "react";
+import { StyleSheet, useColorScheme, View } from "react-native";
+import { PaperProvider, Portal } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { isRingingAtom } from "../atoms/alarmAtoms";
+import { renderPaperIcon } from "../components/Icon";
+import { RingingOverlay } from "../features/alarm/components/RingingOverlay";
+import { useSetting } from "../hooks/useSetting";
+import { ScreenStack } from "../navigation/ScreenStack";
+import { DARK_THEME, LIGHT_THEME } from "./theme";
+
+const PAPER_SETTINGS = { icon: renderPaperIcon };
+
+export function AppShell(): ReactNode {
+  const themeSetting = useSetting("theme");
+  const systemScheme = useColorScheme();
+  const isMotionReduced = useReducedMotion();
+  const isRinging = useAtomValue(isRingingAtom);
+  const isLight = (themeSetting === "system" ? systemScheme : themeSetting) === "light";
+  const theme = useMemo(
+    () => ({
+      ...(isLight ? LIGHT_THEME : DARK_THEME),
+      animation: { scale: isMotionReduced ? 0 : 1 },
+    }),
+    [isLight, isMotionReduced],
+  );
+
+  return (
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+      {/* Dialogs render in this inner host, so that the ringing overlay covers them too. */}
+      <View style={styles.screens} aria-hidden={isRinging}>
+        <Portal.Host>
+          <ScreenStack />
+        </Portal.Host>
+      </View>
+      <RingingOverlay />
+    </PaperProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

@@ -1,0 +1,112 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { ThemeProvider } from "react-native-paper";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SPACE } from "../../../app/spacing";
+import { CLOCK_COLORS, DARK_THEME } from "../../../app/theme";
+import { minuteStartMsAtom } from "../../../atoms/deviceAtoms";
+import { isClockVisibleAtom, isDimmedAtom } from "../../../atoms/displayAtoms";
+import { ToastHost } from "../../../components/ToastHost";
+import { useRuntime } from "../../../hooks/useRuntime";
+import { useSetting } from "../../../hooks/useSetting";
+import type { ScreenProps } from "../../../navigation/types";
+import { PlayerBar } from "../../player/components/PlayerBar";
+import { BrightnessRampGlow } from "../components/BrightnessRampGlow";
+import { ClockDate } from "../components/ClockTime";
+import { ClockTimeButton } from "../components/ClockTimeButton";
+import { ClockTopBar } from "../components/ClockTopBar";
+import { GestureHint } from "../components/GestureHint";
+import { LevelBubble } from "../components/LevelBubble";
+import { WakeOverlay } from "../components/WakeOverlay";
+import { useClockLayout } from "../hooks/useClockAppearance";
+import { useClockLifecycle } from "../hooks/useClockLifecycle";
+import { useLevelSwipe } from "../hooks/useLevelSwipe";
+import { wakeDisplay } from "../services/autoDim";
+import { hideGestureHint } from "../services/gestureHint";
+import { getPixelShift } from "../services/getPixelShift";
+
+export function ClockScreen({ navigation }: ScreenProps<"Clock">): ReactNode {
+  const runtime = useRuntime();
+  const screen = useSafeAreaFrame();
+  const layout = useClockLayout(screen, useSafeAreaInsets());
+  const { gesture, wasSwipe } = useLevelSwipe(screen);
+  const isDimmed = useAtomValue(isDimmedAtom);
+  const isVisible = useAtomValue(isClockVisibleAtom);
+  const minuteStartMs = useAtomValue(minuteStartMsAtom);
+  const shift = useSetting("pixelShift") ? getPixelShift(minuteStartMs, screen) : { x: 0, y: 0 };
+  useClockLifecycle();
+
+  /** Observes every touch and leaves it to its target. */
+  function handleTouchCapture(): boolean {
+    wakeDisplay(runtime);
+    hideGestureHint(runtime);
+    return false;
+  }
+
+  const contentStyle = {
+    left: layout.left,
+    width: layout.width,
+    transform: [{ translateX: shift.x }, { translateY: shift.y }],
+  };
+
+  return (
+    <ThemeProvider theme={DARK_THEME}>
+      <GestureDetector gesture={gesture}>
+        <View
+          testID="clock"
+          collapsable={false}
+          style={styles.screen}
+          onStartShouldSetResponderCapture={handleTouchCapture}
+        >
+          <BrightnessRampGlow />
+          <View testID="clock-content" style={[styles.content, contentStyle]}>
+            <View style={[styles.band, layout.digits]}>
+              <ClockTimeButton height={layout.digits.height} wasSwipe={wasSwipe} />
+            </View>
+            <View style={[styles.band, layout.date]}>
+              <ClockDate height={layout.date.height} />
+            </View>
+            <View style={[styles.band, layout.topBar]}>
+              <ClockTopBar isStacked={layout.isStacked} />
+            </View>
+            {!isDimmed && (
+              <>
+                <View style={[styles.band, layout.playerBar]}>
+                  <PlayerBar
+                    isStacked={layout.isStacked}
+                    isVisible={isVisible}
+                    onOpenLibrary={() => navigation.navigate("Library")}
+                  />
+                </View>
+                <GestureHint layout={layout} />
+                <View style={styles.bubbles}>
+                  <LevelBubble levelName="volume" />
+                  <LevelBubble levelName="brightness" />
+                </View>
+                <ToastHost insets={{ bottom: screen.height - layout.playerBar.top - SPACE.md }} />
+              </>
+            )}
+          </View>
+        </View>
+      </GestureDetector>
+      {isDimmed && <WakeOverlay />}
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: "hidden", backgroundColor: CLOCK_COLORS.background },
+  content: { position: "absolute", height: "100%" },
+  band: { position: "absolute", width: "100%" },
+  bubbles: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingHorizontal: SPACE.sm,
+    pointerEvents: "box-none",
+  },
+});
