@@ -44,4 +44,20 @@ module.exports = [
       "no-restricted-imports": ["error", { patterns: [DEVELOPMENT_IMPORTS, REACT_IMPORTS] }],
     },
   },
+  {
+    files: ["portal/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              regex: "/(dev|test)/|/src/(?!models/)|^react",
+              message: "portal/ is a Preact page that shares only src/models with the app.",
+            },
+          ],
+        },
+      ],
+    },
+  },
 ];

@@ -1,0 +1,36 @@
+import type { VNode } from "preact";
+
+import { getLabelLength, MAX_LABEL_LENGTH } from "../../../src/models/Alarm";
+import { PickerInput } from "../../components/PickerInput";
+import { TextField } from "../../components/TextField";
+import { t } from "../../i18n";
+import type { AlarmFormProps } from "./alarmDraft";
+import { WeekdaySelector } from "./WeekdaySelector";
+
+/** The time, the repeat days and the label. */
+export function TimeCard({ fields, onChange }: AlarmFormProps): VNode {
+  const labelLength = getLabelLength(fields.label);
+  const isLabelTooLong = labelLength > MAX_LABEL_LENGTH;
+
+  return (
+    <div class="card time-card">
+      <PickerInput
+        type="time"
+        class="time-digits alarm-time"
+        required
+        label={t("alarms.time")}
+        name="time"
+        value={fields.time}
+        onChange={(time) => onChange({ time })}
+      />
+      <WeekdaySelector days={fields.days} onChange={(days) => onChange({ days })} />
+      <TextField
+        label={t("alarms.label")}
+        value={fields.label}
+        suffix={t("alarms.labelLength", { length: labelLength, max: MAX_LABEL_LENGTH })}
+        error={isLabelTooLong ? t("alarms.labelTooLong", { count: MAX_LABEL_LENGTH }) : null}
+        onChange={(label) => onChange({ label })}
+      />
+    </div>
+  );
+}

@@ -1,0 +1,135 @@
+.alarm-card {
+  position: relative;
+  display: grid;
+  grid-template-rows: 1fr auto;
+  color: var(--text);
+
+  &[data-enabled="false"] {
+    --text: var(--text-inactive);
+    --text-secondary: var(--text-inactive);
+  }
+
+  .switch {
+    position: absolute;
+    top: 18px;
+    right: 20px;
+  }
+}
+
+.alarm-details {
+  --focus-offset: -2px;
+  display: grid;
+  align-content: start;
+  gap: 4px;
+  padding: 16px 20px 12px;
+  border-radius: var(--radius-large) var(--radius-large) 0 0;
+
+  .time-digits {
+    font-size: 3rem;
+  }
+
+  strong {
+    color: var(--text);
+  }
+}
+
+.alarm-actions {
+  --focus-offset: -2px;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  padding: 0 8px;
+  border-top: 1px solid var(--divider);
+}
+
+.alarm-editor {
+  gap: 4px;
+
+  .pane-header {
+    position: sticky;
+    z-index: 2;
+    top: 0;
+    background: var(--background);
+  }
+}
+
+.time-card {
+  container-type: inline-size;
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-content: center;
+  padding: 16px clamp(12px, 4vw, 24px) 20px;
+}
+
+.alarm-time {
+  justify-self: center;
+  max-width: 100%;
+  border-radius: var(--radius-large);
+  font-size: min(25cqw, 7rem);
+  text-align: center;
+  appearance: none;
+
+  &::-webkit-datetime-edit-text {
+    position: relative;
+    top: -0.11em;
+  }
+
+  &::-webkit-datetime-edit-ampm-field {
+    font-size: 0.3em;
+  }
+
+  &::-webkit-calendar-picker-indicator {
+    width: 24px;
+    height: 24px;
+    margin: 0;
+    padding: 10px;
+  }
+}
+
+.weekdays {
+  display: grid;
+  grid-template-columns: repeat(7, minmax(0, var(--touch-size)));
+  justify-content: space-between;
+  gap: 16px 4px;
+  margin-bottom: 28px;
+  font-size: var(--font-label);
+  font-weight: 500;
+  text-align: center;
+
+  p {
+    grid-column: 1 / -1;
+  }
+}
+
+.weekday {
+  position: relative;
+  display: grid;
+  place-items: center;
+  aspect-ratio: 1;
+  border: 1px solid var(--outline-variant);
+  border-radius: 50%;
+  color: var(--text-secondary);
+
+  &:has(:checked) {
+    border-color: transparent;
+    background: var(--primary);
+    color: var(--on-primary);
+  }
+}
+
+.sound-options {
+  --raised: var(--field);
+  margin: 0 -16px;
+
+  .row {
+    min-height: var(--touch-size);
+  }
+
+  .search-field {
+    margin: 4px 12px 0;
+  }
+
+  .state-message {
+    padding-block: 0;
+  }
+}

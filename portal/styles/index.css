@@ -1,0 +1,15 @@
+@import "./tokens.css";
+@import "./base.css";
+@import "./layout.css";
+@import "./buttons.css";
+@import "./selectionControls.css";
+@import "./slider.css";
+@import "./fields.css";
+@import "./rows.css";
+@import "./feedback.css";
+@import "./ringing.css";
+@import "../features/login/login.css";
+@import "../features/shell/shell.css";
+@import "../features/now/now.css";
+@import "../features/music/music.css";
+@import "../features/alarms/alarms.css";
