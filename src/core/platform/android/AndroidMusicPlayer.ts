@@ -20,6 +20,14 @@ function toTrack(item: PlayerItem, previousKey?: string): Track {
   };
 }
 
+/**
+ * If a track fails in the update that makes it current, the library overwrites its error state with
+ * `None`. Nothing else leaves a loaded track in that state.
+ */
+function isFailureState(state: State): boolean {
+  return state === State.Error || state === State.None;
+}
+
 async function readPositionMs(): Promise<number> {
   const { position } = await TrackPlayer.getProgress();
   return Math.round(position * 1000);
@@ -122,7 +130,7 @@ export class AndroidMusicPlayer implements MusicPlayer {
       this.enqueueHandler(() => this.reportPlaying(this.reportedPlaying)),
     );
     TrackPlayer.addEventListener(Event.PlaybackState, ({ state }) => {
-      if (state === State.Ended || state === State.Error) {
+      if (state === State.Ended || isFailureState(state)) {
         this.enqueueHandler(() => this.handleStoppedState());
       }
     });
@@ -176,7 +184,7 @@ export class AndroidMusicPlayer implements MusicPlayer {
     }
     if (state === State.Ended) {
       this.finishItem(this.currentItem);
-    } else if (state === State.Error && !this.hasCurrentItemFailed) {
+    } else if (isFailureState(state) && !this.hasCurrentItemFailed) {
       this.hasCurrentItemFailed = true;
       this.events.emit({ type: "failed", key: this.currentItem.key });
     }

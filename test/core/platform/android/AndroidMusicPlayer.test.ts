@@ -148,6 +148,18 @@ describe("failures", () => {
     expect(events).toEqual([{ type: "failed", key: "first" }]);
   });
 
+  test("reports a next item that fails as it becomes current", async () => {
+    const { events } = await startPlayer({ nextKey: "second" });
+
+    nativePlayer.advanceToUnreadableTrack();
+    await deliverEvents();
+
+    expect(events).toEqual([
+      { type: "advanced", key: "second" },
+      { type: "failed", key: "second" },
+    ]);
+  });
+
   test("does not attribute an earlier failure to a new item", async () => {
     const { player, events } = await startPlayer();
 

@@ -30,6 +30,12 @@ export class FakeNativeTrackPlayer {
     }
   }
 
+  /** The library handles the transition after the error, which overwrites the error state. */
+  advanceToUnreadableTrack() {
+    this.activateTrack(this.activeIndex + 1);
+    ["error", "loading", "none"].forEach((state) => this.setState(state));
+  }
+
   failTrack() {
     this.setState("error");
   }
