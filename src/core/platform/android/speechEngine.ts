@@ -1,32 +1,47 @@
 import type Tts from "@iternio/react-native-tts";
 
 import { combineDisposers, type Disposer } from "../../Disposer";
-import type { SpeechEngine } from "../adapters/speech";
+import { catchAndLog } from "../../logging";
+import { SerialQueue } from "../../SerialQueue";
+import { applyTimeout } from "../../time/applyTimeout";
+import type { SpeechEngine, Voice } from "../adapters/speech";
 import { backgroundScheduler } from "./backgroundScheduler";
 
 /** An engine that crashes or never connects reports nothing. */
 const ENGINE_TIMEOUT_MS = 30_000;
 
+/** With the library's patch, this name selects the engine that the system settings name. */
+const SYSTEM_ENGINE_NAME = "";
+
+/** Keeps one reconnection from shutting down another. */
+const voiceQueries = new SerialQueue();
 let currentUtterance: AbortController | null = null;
 
-async function applyTimeout<Result>(operation: Promise<Result>): Promise<Result> {
-  let cancelTimer: Disposer | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    const error = new Error(`The speech engine did not respond within ${ENGINE_TIMEOUT_MS} ms`);
-    cancelTimer = backgroundScheduler.setTimer(() => reject(error), ENGINE_TIMEOUT_MS);
-  });
-  try {
-    return await Promise.race([operation, timeout]);
-  } finally {
-    cancelTimer?.();
-  }
+/** Loading the library binds to the engine's service, so a static import would delay start-up. */
+function loadEngine(): typeof Tts {
+  return require("@iternio/react-native-tts").default;
 }
 
 async function startEngine(): Promise<typeof Tts> {
-  // Loading the library binds to the engine's service, so a static import would delay start-up.
-  const engine: typeof Tts = require("@iternio/react-native-tts").default;
-  await applyTimeout(engine.getInitStatus());
+  const engine = loadEngine();
+  await applyTimeout(engine.getInitStatus(), ENGINE_TIMEOUT_MS, backgroundScheduler);
   return engine;
+}
+
+async function readVoices(): Promise<Voice[]> {
+  const engine = await startEngine();
+  return engine.voices();
+}
+
+/** The library connects once, so it misses an engine that is installed, enabled or updated later. */
+async function readVoicesOrReconnect(): Promise<Voice[]> {
+  const voices = await catchAndLog("Reading the voices", readVoices());
+  if (voices?.some((voice) => !voice.notInstalled && !voice.networkConnectionRequired)) {
+    return voices;
+  }
+  const reconnection = loadEngine().setDefaultEngine(SYSTEM_ENGINE_NAME);
+  await applyTimeout(reconnection, ENGINE_TIMEOUT_MS, backgroundScheduler);
+  return readVoices();
 }
 
 async function speakUntilDone(engine: typeof Tts, text: string, signal: AbortSignal): Promise<void> {
@@ -42,17 +57,14 @@ async function speakUntilDone(engine: typeof Tts, text: string, signal: AbortSig
     engine.speak(text, { androidParams: { KEY_PARAM_STREAM: "STREAM_MUSIC" } }).catch(reject);
   });
   try {
-    await applyTimeout(completion);
+    await applyTimeout(completion, ENGINE_TIMEOUT_MS, backgroundScheduler);
   } finally {
     removeListeners?.();
   }
 }
 
 export const speechEngine: SpeechEngine = {
-  async listVoices() {
-    const engine = await startEngine();
-    return engine.voices();
-  },
+  listVoices: () => voiceQueries.enqueue(readVoicesOrReconnect),
 
   async speak(text, voiceId) {
     const utterance = new AbortController();
