@@ -1,8 +1,11 @@
 import { Buffer } from "buffer";
 import TcpSocket from "react-native-tcp-socket";
 
-import { logError } from "../../logging";
+import { catchAndLog, logError } from "../../logging";
 import type { ListenOptions, TcpConnection, TcpListener, TcpServer } from "../adapters/network";
+import { backgroundScheduler } from "./backgroundScheduler";
+
+const BIND_RETRY_DELAY_MS = 250;
 
 function wrapSocket(socket: TcpSocket.Socket): TcpConnection {
   let isWritable = true;
@@ -37,7 +40,7 @@ function wrapSocket(socket: TcpSocket.Socket): TcpConnection {
   };
 }
 
-function listen({ host, port, onConnection, onError }: ListenOptions): Promise<TcpServer> {
+function bindServer({ host, port, onConnection, onError }: ListenOptions): Promise<TcpServer> {
   let state: "binding" | "listening" | "closed" = "binding";
   const server = TcpSocket.createServer((socket) => {
     if (state === "closed") {
@@ -72,4 +75,14 @@ function listen({ host, port, onConnection, onError }: ListenOptions): Promise<T
   });
 }
 
-export const tcpListener: TcpListener = { listen };
+export const tcpListener: TcpListener = {
+  async listen(options) {
+    const server = await catchAndLog("First bind attempt", bindServer(options));
+    if (server !== null) {
+      return server;
+    }
+    // A closed server holds its port until its native thread exits, which no event reports.
+    await new Promise<void>((resolve) => backgroundScheduler.setTimer(resolve, BIND_RETRY_DELAY_MS));
+    return bindServer(options);
+  },
+};

@@ -4,6 +4,8 @@ import { DeviceEventEmitter, NativeModules } from "react-native";
 
 import type { TcpConnection } from "../../../../src/core/platform/adapters/network";
 import { tcpListener } from "../../../../src/core/platform/android/tcpListener";
+import NativeBackgroundScheduler from "../../../../src/core/platform/native/NativeBackgroundScheduler";
+import { flushPromises } from "./support/flushPromises";
 
 const nativeModule = NativeModules.TcpSockets;
 const CLIENT_ID = -1;
@@ -12,14 +14,26 @@ function requestListen() {
   const onConnection = jest.fn<void, [TcpConnection]>();
   const onError = jest.fn();
   const serverPromise = tcpListener.listen({ host: "192.168.1.5", port: 0, onConnection, onError });
-  return { serverPromise, serverId: nativeModule.listen.mock.calls[0][0], onConnection, onError };
+  return { serverPromise, onConnection, onError };
+}
+
+function getLastServerId(): number {
+  return nativeModule.listen.mock.lastCall[0];
+}
+
+function completeBind() {
+  const connection = { localAddress: "192.168.1.5", localPort: 8080 };
+  DeviceEventEmitter.emit("listening", { id: getLastServerId(), connection });
+}
+
+function failBind() {
+  DeviceEventEmitter.emit("error", { id: getLastServerId(), error: "EADDRINUSE" });
 }
 
 async function startServer() {
   const request = requestListen();
-  const connection = { localAddress: "192.168.1.5", localPort: 8080 };
-  DeviceEventEmitter.emit("listening", { id: request.serverId, connection });
-  return { ...request, server: await request.serverPromise };
+  completeBind();
+  return { ...request, serverId: getLastServerId(), server: await request.serverPromise };
 }
 
 async function openConnection() {
@@ -36,12 +50,31 @@ test("resolves with the bound port", async () => {
   expect(server.port).toBe(8080);
 });
 
-test("rejects if the address cannot be bound", async () => {
-  const { serverPromise, serverId } = requestListen();
+describe("after a failed bind", () => {
+  beforeEach(() => {
+    jest.spyOn(console, "warn").mockImplementationOnce(jest.fn());
+    jest.mocked(NativeBackgroundScheduler.startTimer).mockResolvedValue();
+  });
 
-  DeviceEventEmitter.emit("error", { id: serverId, error: "EADDRINUSE" });
+  test("listens if the port is free at the second attempt", async () => {
+    const { serverPromise } = requestListen();
+    failBind();
+    await flushPromises();
 
-  await expect(serverPromise).rejects.toThrow("EADDRINUSE");
+    completeBind();
+
+    await expect(serverPromise).resolves.toMatchObject({ port: 8080 });
+  });
+
+  test("rejects if the second attempt fails too", async () => {
+    const { serverPromise } = requestListen();
+    failBind();
+    await flushPromises();
+
+    failBind();
+
+    await expect(serverPromise).rejects.toThrow("EADDRINUSE");
+  });
 });
 
 test("reports the failure of a listening server", async () => {
