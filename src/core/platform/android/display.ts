@@ -1,17 +1,17 @@
 import { activateKeepAwake, deactivateKeepAwake } from "@sayem314/react-native-keep-awake";
-import { getSystemBrightnessAsync, setBrightnessAsync } from "expo-brightness";
+import { setBrightnessAsync } from "expo-brightness";
 
-import { catchAndLog } from "../../logging";
 import type { Display } from "../adapters/system";
 import NativeLockScreen from "../native/NativeLockScreen";
+import NativeSystemSettings from "../native/NativeSystemSettings";
 
-const DEFAULT_SYSTEM_BRIGHTNESS = 0.5;
+/** The documented maximum, which some vendors exceed. */
+const MAX_BRIGHTNESS_LEVEL = 255;
 
 export const display: Display = {
+  // expo-brightness needs an activity, and with adaptive brightness it reads only an offset.
   async getSystemBrightness() {
-    // The library needs an activity, and assumes a maximum of 255 that some vendors exceed.
-    const brightness = await catchAndLog("Reading the brightness", getSystemBrightnessAsync());
-    return Math.min(1, Math.max(0, brightness ?? DEFAULT_SYSTEM_BRIGHTNESS));
+    return Math.min(1, (await NativeSystemSettings.getBrightnessLevel()) / MAX_BRIGHTNESS_LEVEL);
   },
   setBrightness: (brightness) => setBrightnessAsync(brightness),
   async setKeepAwake(enabled) {

@@ -17,7 +17,7 @@ Object.assign(NativeModules, {
     ...createModule("createChannels", "createTriggerNotification", "displayNotification", "getNotificationSettings", "isChannelBlocked", "stopForegroundService"),
     getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
   },
-  SystemSettings: createModule("openPage"),
+  SystemSettings: createModule("openPage", "getBrightnessLevel"),
   SystemTime: createModule("getElapsedMs", "getTimeZone", "getFirstWeekday"),
   TcpSockets: createModule("listen", "close", "write", "end", "destroy"),
   TrackPlayer: new FakeNativeTrackPlayer(),
