@@ -1,0 +1,3 @@
+<resources>
+    <bool name="is_hardware_accelerated">true</bool>
+</resources>
