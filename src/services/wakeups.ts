@@ -6,7 +6,7 @@ import type { Runtime } from "../core/Runtime";
 import { Timer } from "../core/time/Timer";
 import { emitTick, subscribeToTicks, type TickReason } from "./ticker";
 
-type WakeupOwner = "alarm" | "announcement" | "brightnessSchedule" | "musicStop";
+type WakeupOwner = "alarm" | "alarmRecovery" | "announcement" | "brightnessSchedule" | "musicStop";
 
 const requestedInstantsAtom = atom<Partial<Record<WakeupOwner, number | null>>>({});
 

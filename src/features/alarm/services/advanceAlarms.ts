@@ -34,13 +34,18 @@ function handleDueInstant(alarm: Alarm, dueMs: number, context: AdvanceContext):
   return { ...alarm, snoozeUntil: null, ring: { dueMs, startedMs: null } };
 }
 
+/** The fallback lists a sounding ring under any instant between its start and its timeout. */
+function isDuringRing(atMs: number, startedMs: number | null): boolean {
+  return startedMs !== null && atMs >= startedMs && atMs < startedMs + RING_TIMEOUT_MS;
+}
+
 /** `overdueMs` is the time since the sounding alarm's timeout, negative before it. */
 function expireRing(alarm: Alarm, overdueMs: number, context: AdvanceContext): Alarm {
   if (alarm.ring === null) {
     return alarm;
   }
   const { dueMs, startedMs } = alarm.ring;
-  if (context.stoppedInstantsMs.some((atMs) => atMs === dueMs || atMs === startedMs)) {
+  if (context.stoppedInstantsMs.some((atMs) => atMs === dueMs || isDuringRing(atMs, startedMs))) {
     return finishRing(alarm);
   }
   // A queued ring becomes late only from the time at which the sounding one should have ended.
@@ -67,9 +72,15 @@ function listDueOccurrences(alarm: Alarm, { nowMs, timeZone }: ZonedInstant): Re
 function handleDueOccurrences(alarm: Alarm, context: AdvanceContext): Alarm {
   let handledAlarm = alarm;
   for (const { date, atMs } of listDueOccurrences(alarm, context)) {
+    const { ring, snoozeUntil } = handledAlarm;
     handledAlarm = handleDueInstant(handledAlarm, atMs, context);
-    const rang = handledAlarm.ring !== null || context.stoppedInstantsMs.includes(atMs);
+    const isQueued = handledAlarm.ring !== null;
+    const rang = isQueued || context.stoppedInstantsMs.includes(atMs);
     handledAlarm = { ...handledAlarm, lastOccurrence: { date, outcome: rang ? "rang" : "missed" } };
+    if (!isQueued) {
+      // An occurrence that a time change jumps over must not end the ring or snooze of another.
+      handledAlarm = { ...handledAlarm, ring, snoozeUntil };
+    }
   }
   return handledAlarm;
 }

@@ -7,6 +7,7 @@ import { getZonedNow } from "../../../core/time/localTime";
 import { DAY_MS, SECOND_MS } from "../../../models/durations";
 import { createAlarmContent, getNotificationId } from "./alarmNotifications";
 import { listOccurrences, type Occurrence } from "./pendingOccurrences";
+import { isPlayerStarted } from "./ringOutputs";
 
 const FALLBACK_HORIZON_MS = 14 * DAY_MS;
 
@@ -71,11 +72,14 @@ export async function armDeliveryPaths(runtime: Runtime): Promise<boolean> {
   const triggerOccurrences = occurrences.slice(0, MAX_TRIGGER_COUNT);
   const triggerInstantsMs = triggerOccurrences.map(({ atMs }) => atMs);
   const fallbackInstantsMs = occurrences.map(({ atMs }) => atMs);
-  const ring = store.get(ringingAlarmAtom)?.ring;
-  if (ring) {
-    // Its trigger may be just about to fire, and a crash in mid-ring must still end in sound.
-    triggerInstantsMs.unshift(ring.dueMs);
-    fallbackInstantsMs.unshift(ring.startedMs);
+  const ringingAlarm = store.get(ringingAlarmAtom);
+  if (ringingAlarm) {
+    const { dueMs, startedMs } = ringingAlarm.ring;
+    // Its trigger may be just about to fire.
+    triggerInstantsMs.unshift(dueMs);
+    // A crash in mid-ring must end in sound. The fallback sounds an instant once and may have
+    // sounded `startedMs` already, so it gets a new instant when the player has taken over.
+    fallbackInstantsMs.unshift(isPlayerStarted(runtime, ringingAlarm) ? nowMs : startedMs);
   }
 
   // An obsolete trigger is harmless: its delivery finds nothing due.

@@ -8,7 +8,7 @@ import type { Runtime } from "../../../core/Runtime";
 import { SerialQueue } from "../../../core/SerialQueue";
 import { getZonedNow } from "../../../core/time/localTime";
 import type { MissedOccurrence } from "../../../models/AlarmState";
-import { HOUR_MS, SECOND_MS } from "../../../models/durations";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../../../models/durations";
 import { loadRecord, saveRecord } from "../../../services/persistence";
 import { requestWakeup } from "../../../services/wakeups";
 import { advanceAlarms, RING_TIMEOUT_MS } from "./advanceAlarms";
@@ -16,10 +16,18 @@ import { createMissedContent, MISSED_NOTIFICATION_ID } from "./alarmNotification
 import { alarmRecord, patchAlarmState } from "./alarmRecord";
 import { armDeliveryPaths } from "./armDeliveryPaths";
 import { nextOccurrenceAtom } from "./pendingOccurrences";
-import { syncAlarmNotification, syncAlarmVolume, syncSound } from "./ringOutputs";
+import {
+  syncAlarmNotification,
+  syncAlarmVolume,
+  syncFallbackSound,
+  syncSound,
+} from "./ringOutputs";
 
 const MAX_MISSED_COUNT = 200;
 const MIN_READ_RETRY_MS = 5 * SECOND_MS;
+
+/** The delay before a reconcile is repeated if the process died during it or its write failed. */
+const RECOVERY_DELAY_MS = MINUTE_MS;
 
 const reconcileQueueAtom = atom(() => new SerialQueue());
 const firstReadFailureMsAtom = atom<number | null>(null);
@@ -76,9 +84,17 @@ async function syncMissedNotification(
 }
 
 /** The sound comes first, and no failure keeps a later output from being tried. */
-async function syncRingOutputs(runtime: Runtime): Promise<void> {
+async function syncOutputs(
+  runtime: Runtime,
+  previousMissedOccurrences: MissedOccurrence[],
+): Promise<void> {
   const alarm = runtime.store.get(ringingAlarmAtom);
   await catchAndLog("syncSound", syncSound(runtime, alarm));
+  // Before any write, because the next process does not report a saved occurrence again.
+  await catchAndLog(
+    "syncMissedNotification",
+    syncMissedNotification(runtime, previousMissedOccurrences),
+  );
   await catchAndLog(
     "setShowWhenLocked",
     runtime.adapters.display.setShowWhenLocked(alarm !== null),
@@ -91,13 +107,15 @@ async function syncRingOutputs(runtime: Runtime): Promise<void> {
 
 async function reconcileLoadedAlarms(runtime: Runtime): Promise<void> {
   const { store } = runtime;
-  const { fallbackAlarm } = runtime.adapters;
+  const { fallbackAlarm, timeSource } = runtime.adapters;
+  // Storage and the delivery paths can disagree until both are written, or for good after a kill.
+  requestWakeup(runtime, "alarmRecovery", timeSource.getNowMs() + RECOVERY_DELAY_MS);
   const stoppedInstantsMs =
     (await catchAndLog("getStoppedInstants", fallbackAlarm.getStoppedInstants())) ?? [];
   const { missedOccurrences } = store.get(alarmStateAtom);
 
   advanceState(runtime, stoppedInstantsMs);
-  await syncRingOutputs(runtime);
+  await syncOutputs(runtime, missedOccurrences);
   const isSaved = await saveRecord(runtime, alarmRecord);
   if (isSaved && stoppedInstantsMs.length > 0) {
     await catchAndLog(
@@ -107,8 +125,12 @@ async function reconcileLoadedAlarms(runtime: Runtime): Promise<void> {
   }
   const isArmed = await armDeliveryPaths(runtime);
   store.set(alarmFailureAtom, isArmed ? null : "scheduling");
+  // After arming, so that the fallback can sound again if the process dies next.
+  await catchAndLog("syncFallbackSound", syncFallbackSound(runtime, store.get(ringingAlarmAtom)));
   requestWakeup(runtime, "alarm", store.get(nextTransitionMsAtom));
-  await catchAndLog("syncMissedNotification", syncMissedNotification(runtime, missedOccurrences));
+  if (isSaved) {
+    requestWakeup(runtime, "alarmRecovery", null);
+  }
 }
 
 /**
@@ -124,7 +146,7 @@ export function reconcileAlarms(runtime: Runtime): Promise<void> {
       } else {
         store.set(alarmFailureAtom, "read");
         scheduleReadRetry(runtime);
-        await syncRingOutputs(runtime);
+        await syncOutputs(runtime, []);
       }
     } finally {
       // Last, because the foreground service keeps the process alive for the steps above.

@@ -47,8 +47,20 @@ export async function syncSound(
     hardStopMs: HARD_STOP_MS,
   });
   store.set(soundingRingKeyAtom, ringKey);
-  // The fallback keeps sounding if the player could not start.
-  await adapters.fallbackAlarm.cancelNotification();
+}
+
+export function isPlayerStarted({ store }: Runtime, alarm: SoundingAlarm): boolean {
+  return store.get(soundingRingKeyAtom) === getRingKey(alarm);
+}
+
+/** The fallback keeps sounding only for an `alarm` that the player could not start. */
+export async function syncFallbackSound(
+  runtime: Runtime,
+  alarm: SoundingAlarm | null,
+): Promise<void> {
+  if (!alarm || isPlayerStarted(runtime, alarm)) {
+    await runtime.adapters.fallbackAlarm.cancelNotification();
+  }
 }
 
 function getRingVolume({ fullVolume }: SoundingAlarm, priorVolume: number): number {

@@ -20,6 +20,9 @@ import {
   parseInstant,
 } from "../../../support/time";
 
+/** 06:59 local time, 25 hours behind Pacific/Kiritimati. */
+const DATE_LINE_OPTIONS = { now: "17:59", timeZone: "Pacific/Pago_Pago" };
+
 async function setClock(device, now) {
   device.setClock(parseInstant(now));
   await flushPromises();
@@ -56,6 +59,26 @@ test("does not ring twice after moving one zone west", async () => {
   await advanceHours(2);
 
   expect(device.alarmPlayer.ringCount).toBe(1);
+});
+
+test("keeps ringing when a zone change jumps over the alarm's next occurrence", async () => {
+  const { runtime, device } = await startRinging({ days: EVERY_DAY }, DATE_LINE_OPTIONS);
+
+  await setTimeZone(device, "Pacific/Kiritimati");
+
+  expect(getRingingId(runtime)).toBe(ALARM_ID);
+});
+
+test("keeps a snooze when a zone change jumps over the alarm's next occurrence", async () => {
+  const { runtime, device } = await startRinging(
+    { days: EVERY_DAY, snoozeMin: 5 },
+    DATE_LINE_OPTIONS,
+  );
+  await snoozeAlarm(runtime);
+
+  await setTimeZone(device, "Pacific/Kiritimati");
+
+  expect(getNextRingMs(runtime)).toBe(parseInstant("18:05"));
 });
 
 test("returns to 02:30 on the day after a DST gap", async () => {
