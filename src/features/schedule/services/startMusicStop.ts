@@ -37,6 +37,13 @@ export function startMusicStop(runtime: Runtime): Disposer {
   // Computed when playback starts, so that a stop that has passed never affects later music.
   let scheduledStopMs = Infinity;
 
+  /** A timer that waits for the end of the track is ended by the player. */
+  function isStopDue(): boolean {
+    const hasDurationTimer = store.get(sleepTimerAtom)?.type === "duration";
+    const isTimerDue = hasDurationTimer && getSleepTimerRemainingMs(runtime) === 0;
+    return isTimerDue || timeSource.getNowMs() >= scheduledStopMs;
+  }
+
   function updateFade(): void {
     const nowMs = timeSource.getNowMs();
     const remainingMs = Math.max(
@@ -46,7 +53,7 @@ export function startMusicStop(runtime: Runtime): Disposer {
     const isFading = store.get(isPlayingAtom) && remainingMs <= FADE_DURATION_MS;
     store.set(fadeGainAtom, isFading ? remainingMs / FADE_DURATION_MS : 1);
     fadeTimer.cancel();
-    if (isFading && remainingMs > 0) {
+    if ((isFading && remainingMs > 0) || isStopDue()) {
       fadeTimer.start(stopIfDue, Math.min(FADE_STEP_MS, remainingMs));
     }
     const delayMs = remainingMs > FADE_DURATION_MS ? remainingMs - FADE_DURATION_MS : remainingMs;
@@ -56,11 +63,8 @@ export function startMusicStop(runtime: Runtime): Disposer {
     requestWakeup(runtime, "musicStop", needsWakeup ? nowMs + delayMs : null);
   }
 
-  /** A timer that waits for the end of the track is ended by the player. */
   async function stopIfDue(): Promise<void> {
-    const isTimerDue =
-      store.get(sleepTimerAtom)?.type === "duration" && getSleepTimerRemainingMs(runtime) === 0;
-    if (isTimerDue || timeSource.getNowMs() >= scheduledStopMs) {
+    if (isStopDue()) {
       await pausePlayback(runtime);
       cancelSleepTimer(runtime);
     }
