@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { SPACE } from "../../../app/spacing";
 import { CLOCK_COLORS } from "../../../app/theme";
-import { Card, RowCard } from "../../../components/Card";
+import { ListCard, RowCard } from "../../../components/Card";
 import { ColorRow } from "../../../components/ColorRow";
 import { SegmentedRow } from "../../../components/SegmentedRow";
 import { SettingSegments, SettingSlider, SettingSwitch } from "../../../components/SettingRows";
@@ -23,7 +23,7 @@ export function DisplaySection(): ReactNode {
   const formatPercent = (value: number): string => t("common.percent", { value });
 
   return (
-    <Card style={styles.card}>
+    <ListCard>
       <View style={styles.preview}>
         <ClockPreview />
       </View>
@@ -71,11 +71,10 @@ export function DisplaySection(): ReactNode {
           />
         </RowCard>
       </ScrollView>
-    </Card>
+    </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexShrink: 1, marginBottom: SPACE.lg },
   preview: { padding: SPACE.md, paddingBottom: SPACE.xs },
 });

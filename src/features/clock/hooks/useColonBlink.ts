@@ -10,6 +10,7 @@ import { MINUTE_MS } from "../../../models/durations";
 import { subscribeToTicks } from "../../../services/ticker";
 
 const PHASE_DURATION_MS = 500;
+const OFF_OPACITY = 0.15;
 
 /**
  * Returns the colon's opacity, which alternates at 1 Hz while music plays. A timer sets it, because
@@ -29,7 +30,7 @@ export function useColonBlink(): SharedValue<number> {
       const nowMs = timeSource.getNowMs();
       const phaseIndex = Math.floor(nowMs / PHASE_DURATION_MS);
       const nextPhaseMs = (phaseIndex + 1) * PHASE_DURATION_MS;
-      opacity.set(isBlinking && phaseIndex % 2 === 1 ? 0 : 1);
+      opacity.set(isBlinking && phaseIndex % 2 === 1 ? OFF_OPACITY : 1);
       phaseTimer.cancel();
       // The minute tick starts the first phase of each minute.
       if (isBlinking && nextPhaseMs % MINUTE_MS !== 0) {

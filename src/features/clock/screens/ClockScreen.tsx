@@ -8,7 +8,11 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 import { SPACE } from "../../../app/spacing";
 import { CLOCK_COLORS, DARK_THEME } from "../../../app/theme";
 import { minuteStartMsAtom } from "../../../atoms/deviceAtoms";
-import { isClockVisibleAtom, isDimmedAtom } from "../../../atoms/displayAtoms";
+import {
+  brightnessRampProgressAtom,
+  isClockVisibleAtom,
+  isDimmedAtom,
+} from "../../../atoms/displayAtoms";
 import { ToastHost } from "../../../components/ToastHost";
 import { useRuntime } from "../../../hooks/useRuntime";
 import { useSetting } from "../../../hooks/useSetting";
@@ -34,6 +38,7 @@ export function ClockScreen({ navigation }: ScreenProps<"Clock">): ReactNode {
   const layout = useClockLayout(screen, useSafeAreaInsets());
   const { gesture, wasSwipe } = useLevelSwipe(screen);
   const isDimmed = useAtomValue(isDimmedAtom);
+  const isRamping = useAtomValue(brightnessRampProgressAtom) !== null;
   const isVisible = useAtomValue(isClockVisibleAtom);
   const minuteStartMs = useAtomValue(minuteStartMsAtom);
   const shift = useSetting("pixelShift") ? getPixelShift(minuteStartMs, screen) : { x: 0, y: 0 };
@@ -72,7 +77,7 @@ export function ClockScreen({ navigation }: ScreenProps<"Clock">): ReactNode {
             <View style={[styles.band, layout.topBar]}>
               <ClockTopBar isStacked={layout.isStacked} />
             </View>
-            {!isDimmed && (
+            {!isDimmed && !isRamping && (
               <>
                 <View style={[styles.band, layout.playerBar]}>
                   <PlayerBar

@@ -8,12 +8,17 @@ export const MAX_SHIFT_FRACTION = 0.02;
 const X_STEP = 0.7548776662466927;
 const Y_STEP = 0.5698402909980532;
 
+export interface Point {
+  x: number;
+  y: number;
+}
+
 export interface Size {
   width: number;
   height: number;
 }
 
-export function getPixelShift(minuteStartMs: number, screen: Size): { x: number; y: number } {
+export function getPixelShift(minuteStartMs: number, screen: Size): Point {
   const minuteIndex = minuteStartMs / MINUTE_MS;
   const getFraction = (step: number): number =>
     (((minuteIndex * step) % 1) * 2 - 1) * MAX_SHIFT_FRACTION;

@@ -7,21 +7,10 @@ import { getSettings, patchSettings } from "../../../services/settings";
 
 export type LevelName = "volume" | "brightness";
 
-/** The share of the screen's width, on each side, in which a swipe changes a level. */
-const SWIPE_ZONE_FRACTION = 0.4;
-
 const ACCESSIBILITY_STEP = 0.1;
 
 /** The level whose bubble is shown. */
 export const displayedLevelAtom = atom<LevelName | null>(null);
-
-/** Returns the level that a swipe starting at `xFraction` of the screen's width changes. */
-export function getSwipeLevel(xFraction: number): LevelName | null {
-  if (xFraction <= SWIPE_ZONE_FRACTION) {
-    return "volume";
-  }
-  return xFraction >= 1 - SWIPE_ZONE_FRACTION ? "brightness" : null;
-}
 
 /** Rounds `value` to a whole percent within the level's range. */
 export function normalizeLevel(levelName: LevelName, value: number): number {
