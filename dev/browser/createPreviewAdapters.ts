@@ -12,7 +12,7 @@ import { createRelayTcpListener } from "./relayTcpListener";
 import { ServedMediaIndex } from "./ServedMediaIndex";
 
 /** Leaves 1% readable, as a phone's backlight does. */
-const MAX_OVERLAY_OPACITY = 0.5;
+const MAX_OVERLAY_OPACITY = 0.3;
 
 const browserStorage: KeyValueStorage = {
   getItem: async (key) => localStorage.getItem(key),

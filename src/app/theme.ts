@@ -81,6 +81,8 @@ export const LIGHT_THEME: AppTheme = {
     error: "#BA1A1A",
     errorContainer: "#FFDAD6",
     onErrorContainer: "#410002",
+    inverseSurface: "#313036",
+    inverseOnSurface: "#F3EFF7",
     inversePrimary: "#C0C1FF",
     elevation: createElevationColors("#EFECF7", "#EAE7F2"),
     card: "#EFECF7",

@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { CORNER_RADIUS, SPACE } from "../app/spacing";
+import { CORNER_RADIUS } from "../app/spacing";
 import { useColors } from "../app/theme";
 
 interface CardProps {
@@ -14,7 +14,7 @@ export function Card({ children, style }: CardProps): ReactNode {
   return <View style={[styles.card, { backgroundColor: colors.card }, style]}>{children}</View>;
 }
 
-/** A card that fills a pane, for content that scrolls by itself. */
+/** A card that fills a pane down to its bottom edge, for content that scrolls by itself. */
 export function ListCard({
   children,
   weight = 1,
@@ -47,6 +47,6 @@ export function RowCard({ children, style }: CardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { borderRadius: CORNER_RADIUS.lg, overflow: "hidden" },
-  listCard: { marginBottom: SPACE.lg },
+  listCard: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   divider: { height: 1 },
 });

@@ -31,7 +31,8 @@ export function SliderRow({
   const colors = useColors();
   const isDragging = useRef(false);
 
-  function handleValueChange(newValue: number): void {
+  function handleValueChange(offset: number): void {
+    const newValue = range.min + offset;
     onChange(newValue);
     if (!isDragging.current) {
       onCommit?.(newValue);
@@ -42,9 +43,9 @@ export function SliderRow({
     isDragging.current = true;
   }
 
-  function handleDragEnd(newValue: number): void {
+  function handleDragEnd(offset: number): void {
     isDragging.current = false;
-    handleValueChange(newValue);
+    handleValueChange(offset);
   }
 
   const slider = (
@@ -53,9 +54,9 @@ export function SliderRow({
         accessibilityLabel={labelProps.title}
         accessibilityValue={{ text: formatValue(value) }}
         disabled={labelProps.disabled}
-        value={value}
-        minimumValue={range.min}
-        maximumValue={range.max}
+        // The library takes a value of 0 for "unset", so its range has to start at 0.
+        value={value - range.min}
+        maximumValue={range.max - range.min}
         step={1}
         onSlidingStart={handleDragStart}
         onValueChange={handleValueChange}

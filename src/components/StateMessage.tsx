@@ -102,5 +102,6 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     justifyContent: "center",
     columnGap: SPACE.sm,
+    paddingTop: SPACE.xs,
   },
 });

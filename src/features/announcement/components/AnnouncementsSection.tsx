@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useColors } from "../../../app/theme";
 import { ActionButton } from "../../../components/ActionButton";
 import { RowCard } from "../../../components/Card";
+import { Icon } from "../../../components/Icon";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
 import { ScrollPane } from "../../../components/ScrollPane";
@@ -18,6 +20,7 @@ import { SpeechUnavailableCard } from "./SpeechUnavailableCard";
 export function AnnouncementsSection(): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const colors = useColors();
   const start = useSetting("announceStart");
   const end = useSetting("announceEnd");
   const voiceStatus = useVoiceStatus();
@@ -47,8 +50,8 @@ export function AnnouncementsSection(): ReactNode {
           title={t("announcement.muteWhilePlaying")}
         />
         <Row
-          icon="play-circle-outline"
           title={t("announcement.hearSample")}
+          trailing={<Icon name="play-circle" size={32} color={colors.primary} />}
           disabled={isUnavailable}
           onPress={() => speakCurrentTime(runtime)}
         />
