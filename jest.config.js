@@ -14,6 +14,11 @@ module.exports = {
   preset: "@react-native/jest-preset",
   haste: { defaultPlatform: "android", platforms: ["android", "native"] },
   resolver: "<rootDir>/test/support/resolver.js",
+  // Metro takes this package's source. Its compiled copy lacks some worklet markers.
+  moduleNameMapper: {
+    "handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable/index",
+  },
   roots: ["<rootDir>/test"],
   testMatch: ["**/*.test.{ts,tsx}"],
   setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],

@@ -45,6 +45,15 @@ async function storeQueue(
   }
 }
 
+/** Generated tracks have no files, so they play silently. */
+function createLibraryScenario(trackCount: number): Scenario {
+  return (device, adapters) => {
+    adapters.mediaIndex = device.mediaIndex;
+    adapters.musicPlayer = device.musicPlayer;
+    device.mediaIndex.rows = generateLibrary(trackCount);
+  };
+}
+
 const SCENARIOS: Record<string, Scenario> = {
   fresh: () => {},
   remote: (device) => storeSettings(device, { remoteEnabled: true, remotePin: TEST_PIN }),
@@ -126,11 +135,8 @@ const SCENARIOS: Record<string, Scenario> = {
     adapters.mediaIndex = device.mediaIndex;
     device.mediaIndex.rows = new Promise(() => {});
   },
-  "large-library"(device, adapters) {
-    adapters.mediaIndex = device.mediaIndex;
-    adapters.musicPlayer = device.musicPlayer;
-    device.mediaIndex.rows = generateLibrary(50_000);
-  },
+  "small-library": createLibraryScenario(500),
+  "large-library": createLibraryScenario(50_000),
 
   "silent-speech"(device, adapters) {
     adapters.speechEngine = device.speechEngine;

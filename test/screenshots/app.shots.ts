@@ -1,4 +1,4 @@
-import { type Page, test } from "@playwright/test";
+import { type Page, test, type ViewportSize } from "@playwright/test";
 
 import { openPreview } from "../e2e/support/preview";
 import { APP_STATES, runSteps } from "./appStates";
@@ -6,12 +6,15 @@ import { saveScreenshot } from "./saveScreenshot";
 
 const NOW = "2027-01-07T21:05:00Z";
 
-const VIEWPORTS = [
-  { width: 915, height: 412 },
-  { width: 640, height: 360 },
-  { width: 412, height: 915 },
-  { width: 1280, height: 800 },
-];
+/** The smallest comes last, because large text and the cutout are checked there. */
+const VIEWPORTS = {
+  landscape: [
+    { width: 915, height: 412 },
+    { width: 1280, height: 800 },
+    { width: 640, height: 360 },
+  ],
+  portrait: [{ width: 412, height: 915 }],
+};
 
 const FONT_SCALE = 1.3;
 const KEYBOARD_HEIGHT_FRACTION = 0.45;
@@ -50,30 +53,45 @@ async function emulateKeyboard(page: Page) {
   await page.locator("input:focus").scrollIntoViewIfNeeded();
 }
 
-for (const [name, { scenario, steps, hasKeyboard }] of Object.entries(APP_STATES)) {
-  for (const viewport of VIEWPORTS) {
-    const size = `${viewport.width}x${viewport.height}`;
+async function captureDarkTheme(page: Page, name: string, size: string) {
+  await saveScreenshot(page, `dark-${size}/${name}`);
+  if (APP_STATES[name].hasKeyboard) {
+    await emulateKeyboard(page);
+    await saveScreenshot(page, `keyboard-${size}/${name}`);
+  }
+}
 
-    test.describe(`${name} ${size}`, () => {
-      test.use({ viewport });
+async function forEachViewport(
+  page: Page,
+  viewports: ViewportSize[],
+  capture: (size: string) => Promise<void>,
+) {
+  for (const viewport of viewports) {
+    await page.setViewportSize(viewport);
+    await capture(`${viewport.width}x${viewport.height}`);
+  }
+}
+
+for (const [name, { scenario, steps }] of Object.entries(APP_STATES)) {
+  for (const [orientation, viewports] of Object.entries(VIEWPORTS)) {
+    test.describe(`${name} ${orientation}`, () => {
+      test.use({ viewport: viewports[0] });
 
       test("dark", async ({ page }) => {
         await openPreview(page, { scenario, now: NOW });
         await runSteps(page, steps);
-        await saveScreenshot(page, `dark-${size}/${name}`);
-        if (hasKeyboard) {
-          await emulateKeyboard(page);
-          await saveScreenshot(page, `keyboard-${size}/${name}`);
-        }
+        await forEachViewport(page, viewports, (size) => captureDarkTheme(page, name, size));
       });
 
       test("light", async ({ page }) => {
         await openPreview(page, { scenario: `${scenario},light`, now: NOW });
         await runSteps(page, steps);
-        await saveScreenshot(page, `light-${size}/${name}`);
+        await forEachViewport(page, viewports, (size) =>
+          saveScreenshot(page, `light-${size}/${name}`),
+        );
         await emulateCutout(page);
         await emulateFontScale(page);
-        await saveScreenshot(page, `large-text-cutout-${size}/${name}`);
+        await saveScreenshot(page, `large-text-cutout-${orientation}/${name}`);
       });
     });
   }

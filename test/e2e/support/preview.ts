@@ -47,3 +47,13 @@ export async function pickBackupFile(page: Page, content: string | Buffer) {
     await fileChooser
   ).setFiles({ name: "backup.json", mimeType: "application/json", buffer: Buffer.from(content) });
 }
+
+export function readAudio(page: Page, stream: "music" | "alarm") {
+  return page
+    .locator(`audio#${stream}`)
+    .evaluate(({ currentTime, paused, volume }: HTMLAudioElement) => ({
+      currentTime,
+      paused,
+      volume,
+    }));
+}

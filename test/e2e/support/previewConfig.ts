@@ -1,21 +1,10 @@
 import path from "node:path";
 
 import type { PlaywrightTestConfig } from "@playwright/test";
-import which from "which";
 
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome", "chrome"];
+import { findChromium } from "../../../dev/server/findChromium";
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, "../../..");
-
-export function findChromium() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath) {
-    throw new Error(`CHROMIUM_PATH is unset and PATH has none of ${CHROMIUM_COMMANDS.join(", ")}`);
-  }
-  return executablePath;
-}
 
 /** Starts a preview on `defaultPort` (or `PORT`) in which every page gets its own portal port. */
 export function createPreviewConfig(defaultPort: number, env = {}): PlaywrightTestConfig {
