@@ -2,8 +2,8 @@ import { SECOND_MS } from "../../src/models/durations";
 import { endSession, sessionStore } from "../state/session";
 import { ApiError, ConnectionError } from "./errors";
 
-/** Allows for the first query of a large music library. */
-const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
+/** Bounds the time until a device that has left the network is reported as unreachable. */
+const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
 
 type Method = "GET" | "POST" | "PATCH" | "DELETE";
 

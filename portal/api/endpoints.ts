@@ -14,8 +14,8 @@ import { requestJson, sendRequest } from "./client";
 
 export const PAGE_SIZE = 50;
 
-/** Bounds the time until a device that has left the network is reported as unreachable. */
-const STATUS_TIMEOUT_MS = 6 * SECOND_MS;
+/** For the calls that can read a whole directory, as a login does when it restores the queue. */
+const LIBRARY_OPTIONS = { timeoutMs: 30 * SECOND_MS };
 
 export type Level = "volume" | "brightness";
 export type TransportAction = "prev" | "play" | "next";
@@ -31,7 +31,7 @@ function formatPageQuery(offset: number, filter?: TrackFilter): string {
 }
 
 export function postLogin(pin: string): Promise<LoginResponse> {
-  return requestJson("POST", "/login", { body: { pin } });
+  return requestJson("POST", "/login", { ...LIBRARY_OPTIONS, body: { pin } });
 }
 
 export function postLogout(): Promise<unknown> {
@@ -39,7 +39,7 @@ export function postLogout(): Promise<unknown> {
 }
 
 export function getStatus(): Promise<StatusResponse> {
-  return requestJson("GET", "/status", { timeoutMs: STATUS_TIMEOUT_MS });
+  return requestJson("GET", "/status");
 }
 
 export function postLevel(level: Level, value: number): Promise<StatusResponse> {
@@ -51,7 +51,7 @@ export function postTransport(body: TransportRequest): Promise<StatusResponse> {
 }
 
 export function postQueue(body: QueueRequest): Promise<StatusResponse> {
-  return requestJson("POST", "/queue", { body });
+  return requestJson("POST", "/queue", { ...LIBRARY_OPTIONS, body });
 }
 
 export function postSleepTimer(body: SleepTimerRequest): Promise<StatusResponse> {
@@ -67,11 +67,11 @@ export async function getArtwork(): Promise<Blob> {
 }
 
 export function getDirectories(offset: number): Promise<DirectoryListResponse> {
-  return requestJson("GET", `/directories?${formatPageQuery(offset)}`);
+  return requestJson("GET", `/directories?${formatPageQuery(offset)}`, LIBRARY_OPTIONS);
 }
 
 export function getTracks(filter: TrackFilter, offset = 0): Promise<TrackPage> {
-  return requestJson("GET", `/tracks?${formatPageQuery(offset, filter)}`);
+  return requestJson("GET", `/tracks?${formatPageQuery(offset, filter)}`, LIBRARY_OPTIONS);
 }
 
 export function getSettings(): Promise<SettingsResponse> {

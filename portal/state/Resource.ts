@@ -33,15 +33,18 @@ export class Resource<Value> {
   async refresh(): Promise<void> {
     this.revision += 1;
     const requestRevision = this.revision;
-    const state = await this.loadValue().then(
-      (value) => ({ value, error: null }),
-      (error: unknown) => ({ value: this.confirmedValue, error }),
-    );
-    if (requestRevision === this.revision && this.pendingCommands.size === 0) {
-      this.confirmedValue = state.value;
-      this.loadError = state.error;
-      this.publishState();
+    try {
+      const value = await this.loadValue();
+      if (requestRevision === this.revision && !this.hasPendingCommand()) {
+        this.confirmedValue = value;
+      }
+      this.loadError = null;
+    } catch (error) {
+      if (requestRevision === this.revision) {
+        this.loadError = error;
+      }
     }
+    this.publishState();
   }
 
   /** Sends commands one at a time, in order. A failure shows a toast and resolves to null. */

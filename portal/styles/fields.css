@@ -5,14 +5,23 @@
   padding: 0 12px;
   border-radius: var(--radius-medium);
   background: var(--field);
-  font-size: var(--font-label);
-  font-weight: 500;
   appearance: none;
 }
 
 ::-webkit-calendar-picker-indicator {
   opacity: 0.7;
   cursor: pointer;
+}
+
+::-webkit-datetime-edit-hour-field:focus,
+::-webkit-datetime-edit-minute-field:focus,
+::-webkit-datetime-edit-ampm-field:focus,
+::-webkit-datetime-edit-day-field:focus,
+::-webkit-datetime-edit-month-field:focus,
+::-webkit-datetime-edit-year-field:focus {
+  border-radius: 4px;
+  background: var(--primary);
+  color: var(--on-primary);
 }
 
 .text-field-box {

@@ -41,6 +41,7 @@
   flex-wrap: wrap;
 
   .button {
+    --icon-size: clamp(18px, 5.5vw, 24px);
     flex: auto;
     min-height: 56px;
     padding: 0 8px;

@@ -10,7 +10,7 @@
   place-items: center;
   min-width: var(--touch-size);
   min-height: 40px;
-  padding: 0 clamp(6px, 8vw - 20px, 16px);
+  padding: 0 clamp(8px, 8vw - 18px, 16px);
   border: 1px solid var(--outline);
   font-size: var(--font-label);
   font-weight: 500;

@@ -9,7 +9,6 @@ import { StateMessage } from "../../components/StateMessage";
 import { useStatus } from "../../hooks/useStatus";
 import { t } from "../../i18n";
 import { formatTimeUntil } from "../../i18n/formats";
-import { showToast } from "../../state/toast";
 import { AlarmCard } from "./AlarmCard";
 import { openNewDraft } from "./alarmDraft";
 
@@ -21,17 +20,15 @@ interface AlarmListProps {
 
 export function AlarmList({ alarms, settings }: AlarmListProps): VNode {
   const { nextAlarm, nowMs } = useStatus();
-
-  function addAlarm(): void {
-    if (alarms.length < MAX_ALARM_COUNT) {
-      openNewDraft(settings);
-    } else {
-      showToast(t("alarms.limitReached", { count: MAX_ALARM_COUNT }));
-    }
-  }
-
+  const isAtLimit = alarms.length >= MAX_ALARM_COUNT;
   const addButton = (
-    <Button variant="filled" icon={mdiPlus} label={t("alarms.add")} onClick={addAlarm} />
+    <Button
+      variant="filled"
+      icon={mdiPlus}
+      label={t("alarms.add")}
+      disabled={isAtLimit}
+      onClick={() => openNewDraft(settings)}
+    />
   );
 
   if (alarms.length === 0) {
@@ -55,6 +52,7 @@ export function AlarmList({ alarms, settings }: AlarmListProps): VNode {
       >
         {addButton}
       </PaneHeader>
+      {isAtLimit && <p class="notice">{t("alarms.limitReached", { count: MAX_ALARM_COUNT })}</p>}
       <ul class="columns">
         {alarms.map((alarm) => (
           <AlarmCard key={alarm.id} alarm={alarm} />

@@ -3,6 +3,7 @@ import type { VNode } from "preact";
 import { getLabelLength, MAX_LABEL_LENGTH } from "../../../src/models/Alarm";
 import { PickerInput } from "../../components/PickerInput";
 import { TextField } from "../../components/TextField";
+import { TimeDigits } from "../../components/TimeDigits";
 import { t } from "../../i18n";
 import type { AlarmFormProps } from "./alarmDraft";
 import { WeekdaySelector } from "./WeekdaySelector";
@@ -14,15 +15,20 @@ export function TimeCard({ fields, onChange }: AlarmFormProps): VNode {
 
   return (
     <div class="card time-card">
-      <PickerInput
-        type="time"
-        class="time-digits alarm-time"
-        required
-        label={t("alarms.time")}
-        name="time"
-        value={fields.time}
-        onChange={(time) => onChange({ time })}
-      />
+      <div class="alarm-time pressable">
+        <span aria-hidden="true">
+          <TimeDigits time={fields.time} />
+        </span>
+        <PickerInput
+          type="time"
+          class="overlay-input time-digits"
+          required
+          label={t("alarms.time")}
+          name="time"
+          value={fields.time}
+          onChange={(time) => onChange({ time })}
+        />
+      </div>
       <WeekdaySelector days={fields.days} onChange={(days) => onChange({ days })} />
       <TextField
         label={t("alarms.label")}

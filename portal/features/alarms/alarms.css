@@ -57,32 +57,47 @@
   container-type: inline-size;
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  align-content: center;
-  padding: 16px clamp(12px, 4vw, 24px) 20px;
+  align-self: start;
+  padding: clamp(12px, 4vw, 24px);
 }
 
 .alarm-time {
-  justify-self: center;
-  max-width: 100%;
-  border-radius: var(--radius-large);
-  font-size: min(25cqw, 7rem);
+  position: relative;
+  margin-bottom: 16px;
+  padding: 8px 0 16px;
+  border-radius: var(--radius-medium);
+  background: var(--background);
+  font-size: min(28cqw, 7rem);
+  line-height: 1;
   text-align: center;
-  appearance: none;
 
-  &::-webkit-datetime-edit-text {
+  .time-period {
+    color: var(--text-secondary);
+    font-size: 0.28em;
+  }
+
+  /* A touch opens the system's picker. With a mouse the time is typed, so the input appears. */
+  @media (pointer: fine) {
+    input {
+      padding: 0 8cqw;
+      border-radius: inherit;
+      background: inherit;
+      font-size: 0.6em;
+      text-align: center;
+    }
+
+    input:focus-within {
+      opacity: 1;
+    }
+  }
+
+  ::-webkit-datetime-edit-text {
     position: relative;
     top: -0.11em;
   }
 
-  &::-webkit-datetime-edit-ampm-field {
-    font-size: 0.3em;
-  }
-
-  &::-webkit-calendar-picker-indicator {
-    width: 24px;
-    height: 24px;
-    margin: 0;
-    padding: 10px;
+  ::-webkit-calendar-picker-indicator {
+    font-size: 1.5rem;
   }
 }
 
@@ -115,6 +130,12 @@
     background: var(--primary);
     color: var(--on-primary);
   }
+}
+
+/* Anchored to the top, so that the search field stays in place when results appear. */
+dialog:has(.sound-options) {
+  max-height: 88%;
+  margin-top: 6vh;
 }
 
 .sound-options {

@@ -7,7 +7,7 @@ import { useStore } from "../../hooks/useStore";
 import { t } from "../../i18n";
 import { hideToast, toastStore } from "../../state/toast";
 
-const MESSAGE_TIMEOUT_MS = 6 * SECOND_MS;
+const MESSAGE_TIMEOUT_MS = 8 * SECOND_MS;
 const UNDO_TIMEOUT_MS = 20 * SECOND_MS;
 
 export function ToastHost(): VNode {
