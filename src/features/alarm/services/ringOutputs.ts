@@ -18,6 +18,7 @@ const HARD_STOP_MS = RING_TIMEOUT_MS + 15 * SECOND_MS;
 const UNMUTED_VOLUME = 0.5;
 
 const soundingRingKeyAtom = atom<string | null>(null);
+const hardStopElapsedMsAtom = atom(0);
 const displayedRingKeyAtom = atom<string | null>(null);
 
 /** The notification that holds the foreground service. */
@@ -27,12 +28,17 @@ function getRingKey(alarm: SoundingAlarm | null): string | null {
   return alarm && `${alarm.id} ${alarm.ring.startedMs}`;
 }
 
-export async function syncSound(
-  { store, adapters }: Runtime,
-  alarm: SoundingAlarm | null,
-): Promise<void> {
+/** Setting the clock back moves the timeout of `alarm`, but not the player's hard stop. */
+function outlastsHardStop({ store, adapters }: Runtime, alarm: SoundingAlarm): boolean {
+  const remainingMs = alarm.ring.startedMs + RING_TIMEOUT_MS - adapters.timeSource.getNowMs();
+  return adapters.timeSource.getElapsedMs() + remainingMs > store.get(hardStopElapsedMsAtom);
+}
+
+export async function syncSound(runtime: Runtime, alarm: SoundingAlarm | null): Promise<void> {
+  const { store, adapters } = runtime;
   const ringKey = getRingKey(alarm);
-  if (ringKey === store.get(soundingRingKeyAtom)) {
+  const needsRestart = alarm !== null && outlastsHardStop(runtime, alarm);
+  if (ringKey === store.get(soundingRingKeyAtom) && !needsRestart) {
     return;
   }
   if (!alarm) {
@@ -47,6 +53,7 @@ export async function syncSound(
     hardStopMs: HARD_STOP_MS,
   });
   store.set(soundingRingKeyAtom, ringKey);
+  store.set(hardStopElapsedMsAtom, adapters.timeSource.getElapsedMs() + HARD_STOP_MS);
 }
 
 export function isPlayerStarted({ store }: Runtime, alarm: SoundingAlarm): boolean {

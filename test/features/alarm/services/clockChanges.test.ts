@@ -134,6 +134,16 @@ test("times out 10 minutes after the clock is set back in mid-ring", async () =>
   expect(getRingingId(runtime)).toBeNull();
 });
 
+test("sounds until the timeout of a ring that a clock change has prolonged", async () => {
+  const { device } = await startRinging();
+  await advanceMinutes(5);
+
+  await setClock(device, "07:01");
+  await advanceMinutes(8);
+
+  expect(device.alarmPlayer.ring).not.toBeNull();
+});
+
 describe("after a clock that was far ahead is corrected", () => {
   test.each([
     ["recurring", EVERY_DAY],
