@@ -7,7 +7,7 @@ interface IconButtonProps {
   icon: string;
   variant?: "plain" | "muted" | "accent" | "filled";
   disabled?: boolean;
-  onClick(): void;
+  onClick(event: MouseEvent): void;
 }
 
 export function IconButton({

@@ -27,24 +27,28 @@ export function Slider({
   onChange,
   onDrag,
 }: SliderProps): VNode {
-  const [dragValue, setDragValue] = useState<number | null>(null);
-  const displayedValue = dragValue ?? value;
+  const [drag, setDrag] = useState<{ value: number; hasInput: boolean } | null>(null);
+  const displayedValue = drag?.value ?? value;
   const fraction = max > min ? (displayedValue - min) / (max - min) : 0;
 
   function handleInput(inputValue: number): void {
-    if (dragValue === null) {
+    if (!drag) {
       onChange(inputValue);
-    } else {
-      setDragValue(inputValue);
+      return;
+    }
+    // The first input is the jump to the pointer. That touch can still turn into a page scroll,
+    // which cancels the pointer and must change nothing.
+    if (drag.hasInput) {
       onDrag?.(inputValue);
     }
+    setDrag({ value: inputValue, hasInput: true });
   }
 
   function finishDrag(): void {
-    if (dragValue !== null && dragValue !== value) {
-      onChange(dragValue);
+    if (drag?.hasInput) {
+      onChange(drag.value);
     }
-    setDragValue(null);
+    setDrag(null);
   }
 
   return (
@@ -60,9 +64,9 @@ export function Slider({
         disabled={disabled}
         style={{ "--fraction": String(fraction) }}
         onInput={(event) => handleInput(event.currentTarget.valueAsNumber)}
-        onPointerDown={() => setDragValue(value)}
+        onPointerDown={() => setDrag({ value, hasInput: false })}
         onPointerUp={finishDrag}
-        onPointerCancel={finishDrag}
+        onPointerCancel={() => setDrag(null)}
         onBlur={finishDrag}
       />
       <span class="slider-value" aria-hidden="true">

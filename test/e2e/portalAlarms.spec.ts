@@ -98,6 +98,13 @@ test.describe("list", () => {
     await expect.poll(() => findDeviceAlarm(preview, "Work")).toBeUndefined();
   });
 
+  test("deletes only one alarm on a double click", async ({ page }) => {
+    await getButton(page, "Delete 6:45 AM alarm").dblclick({ delay: 200 });
+
+    await expect(page.getByText("6:45 AM alarm deleted")).toBeVisible();
+    await expect(page.getByRole("listitem")).toHaveCount(3);
+  });
+
   test("restores a deleted alarm with Undo", async ({ page, preview }) => {
     await getButton(page, "Delete 6:45 AM alarm").click();
 

@@ -1,4 +1,4 @@
-import { expect } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 import {
   followLinks,
@@ -9,6 +9,25 @@ import {
   test,
 } from "./support/portal";
 import { getButton, openPreview } from "./support/preview";
+
+function readDeviceVolume(preview: Page) {
+  return preview.evaluate(() => window.device.volumeControl.volumes.music);
+}
+
+/** Touches `element` near its right edge and moves the finger by the given distances. */
+async function swipeFinger(element: Locator, deltaX: number, deltaY: number) {
+  const { x, y, width, height } = (await element.boundingBox())!;
+  const session = await element.page().context().newCDPSession(element.page());
+  for (const fraction of [0, 0.25, 0.5, 0.75, 1]) {
+    await session.send("Input.dispatchTouchEvent", {
+      type: fraction === 0 ? "touchStart" : "touchMove",
+      touchPoints: [
+        { x: x + width * 0.9 + deltaX * fraction, y: y + height / 2 + deltaY * fraction },
+      ],
+    });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
 
 test("check 11: the address and PIN on the device give control of its volume", async ({
   page,
@@ -25,9 +44,7 @@ test("check 11: the address and PIN on the device give control of its volume", a
   await expect(getSlider(page, "Volume")).toHaveValue("45");
   await getSlider(page, "Volume").fill("80");
 
-  await expect
-    .poll(() => preview.evaluate(() => window.device.volumeControl.volumes.music))
-    .toBe(0.8);
+  await expect.poll(() => readDeviceVolume(preview)).toBe(0.8);
 });
 
 test("check 12: Dismiss closes the overlay on the device", async ({ page, preview }) => {
@@ -154,5 +171,24 @@ test.describe("sleep timer", () => {
     await getButton(page, "Turn off").click();
 
     await expect(page.getByText("stops after this track")).toBeHidden();
+  });
+});
+
+test.describe("on a touch screen", () => {
+  test.use({ hasTouch: true, viewport: { width: 412, height: 700 } });
+  test.beforeEach(({ page, preview }) => signIn(page, preview));
+
+  test("a swipe along a slider sets its value", async ({ page, preview }) => {
+    await swipeFinger(getSlider(page, "Volume"), -200, 0);
+
+    await expect.poll(() => readDeviceVolume(preview)).toBe(0);
+  });
+
+  test("a scroll that starts on a slider leaves its value", async ({ page, preview }) => {
+    await swipeFinger(getSlider(page, "Volume"), 0, -100);
+    await page.waitForResponse("**/status");
+
+    await expect(getSlider(page, "Volume")).toHaveValue("45");
+    expect(await readDeviceVolume(preview)).toBe(0.45);
   });
 });

@@ -17,6 +17,13 @@ export function AlarmCard({ alarm }: { alarm: AlarmResponse }): VNode {
   const { use24h } = useStatus();
   const time = formatTimeOfDay(alarm.time, use24h);
 
+  function handleDelete({ detail: clickCount }: MouseEvent): void {
+    // The second click of a double click lands on the card that replaced the deleted one.
+    if (clickCount < 2) {
+      deleteAlarmWithUndo(alarm.id, use24h);
+    }
+  }
+
   return (
     <li class="card alarm-card" data-enabled={alarm.enabled}>
       <button
@@ -40,7 +47,7 @@ export function AlarmCard({ alarm }: { alarm: AlarmResponse }): VNode {
           variant="muted"
           icon={mdiTrashCanOutline}
           label={t("alarms.delete", { time })}
-          onClick={() => deleteAlarmWithUndo(alarm.id, use24h)}
+          onClick={handleDelete}
         />
       </div>
     </li>
