@@ -14,13 +14,12 @@ html {
     Roboto,
     sans-serif;
   overflow-wrap: anywhere;
+  /* Keeps the width the same on short and long tabs. */
+  overflow-y: scroll;
+  text-wrap: pretty;
   /* Keeps a focused control clear of the sticky bars. */
   scroll-padding-top: 10rem;
   -webkit-tap-highlight-color: transparent;
-
-  @media (min-width: 48rem) {
-    scrollbar-gutter: stable;
-  }
 }
 
 h1,

@@ -58,6 +58,8 @@
 }
 
 dialog {
+  --card: var(--raised);
+  --divider: transparent;
   width: 25rem;
   max-width: calc(100% - 32px);
   margin: auto;

@@ -13,17 +13,6 @@
   cursor: pointer;
 }
 
-::-webkit-datetime-edit-hour-field:focus,
-::-webkit-datetime-edit-minute-field:focus,
-::-webkit-datetime-edit-ampm-field:focus,
-::-webkit-datetime-edit-day-field:focus,
-::-webkit-datetime-edit-month-field:focus,
-::-webkit-datetime-edit-year-field:focus {
-  border-radius: 4px;
-  background: var(--primary);
-  color: var(--on-primary);
-}
-
 .text-field-box {
   --accent: var(--text-secondary);
   position: relative;

@@ -12,6 +12,8 @@ test.use({ viewport: VIEWPORTS[0] });
 for (const [name, state] of Object.entries(PORTAL_STATES)) {
   test(`portal ${name}`, async ({ page, preview }) => {
     await showPortalState(page, preview, state);
+    // Leaves no control in its hover state.
+    await page.mouse.move(0, 0);
 
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);

@@ -64,7 +64,7 @@
 .alarm-time {
   position: relative;
   margin-bottom: 16px;
-  padding: 8px 0 16px;
+  padding: 10px 0 18px;
   border-radius: var(--radius-medium);
   background: var(--background);
   font-size: min(28cqw, 7rem);
@@ -139,7 +139,6 @@ dialog:has(.sound-options) {
 }
 
 .sound-options {
-  --raised: var(--field);
   margin: 0 -16px;
 
   .row {
@@ -148,6 +147,7 @@ dialog:has(.sound-options) {
 
   .search-field {
     margin: 4px 12px 0;
+    background: var(--background);
   }
 
   .state-message {

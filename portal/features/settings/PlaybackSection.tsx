@@ -2,20 +2,29 @@ import type { VNode } from "preact";
 
 import { SETTING_OPTIONS } from "../../../src/models/Settings";
 import { LevelRow } from "../../components/LevelRow";
-import { SegmentedRow } from "../../components/SegmentedRow";
+import { RadioRow } from "../../components/RadioRow";
 import { t } from "../../i18n";
 import { bindSetting, type SectionProps } from "./bindSetting";
 
 export function PlaybackSection({ settings }: SectionProps): VNode {
+  const { name, value, onChange } = bindSetting(settings, "playbackMode");
   return (
-    <div class="card">
-      <LevelRow {...bindSetting(settings, "volume")} />
-      <SegmentedRow
-        {...bindSetting(settings, "playbackMode")}
-        title={t("settings.playback.mode")}
-        options={SETTING_OPTIONS.playbackMode}
-        formatOption={(mode) => t(`now.modes.${mode}`)}
-      />
-    </div>
+    <>
+      <div class="card">
+        <LevelRow {...bindSetting(settings, "volume")} />
+      </div>
+      <h3 class="group-title">{t("settings.playback.mode")}</h3>
+      <div class="card" role="radiogroup" aria-label={t("settings.playback.mode")}>
+        {SETTING_OPTIONS.playbackMode.map((mode) => (
+          <RadioRow
+            key={mode}
+            name={name}
+            title={t(`now.modes.${mode}`)}
+            checked={mode === value}
+            onSelect={() => onChange(mode)}
+          />
+        ))}
+      </div>
+    </>
   );
 }
