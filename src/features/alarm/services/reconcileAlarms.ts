@@ -108,7 +108,7 @@ async function syncOutputs(
 async function reconcileLoadedAlarms(runtime: Runtime): Promise<void> {
   const { store } = runtime;
   const { fallbackAlarm, timeSource } = runtime.adapters;
-  // Storage and the delivery paths can disagree until both are written, or for good after a kill.
+  // A kill between saving and arming would leave storage and the delivery paths inconsistent.
   requestWakeup(runtime, "alarmRecovery", timeSource.getNowMs() + RECOVERY_DELAY_MS);
   const stoppedInstantsMs =
     (await catchAndLog("getStoppedInstants", fallbackAlarm.getStoppedInstants())) ?? [];
