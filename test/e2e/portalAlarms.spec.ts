@@ -203,10 +203,13 @@ test.describe("editor", () => {
   });
 
   test("asks before the page closes with unsaved edits", async ({ page }) => {
-    const dialog = page.waitForEvent("dialog");
+    const dialogEvent = page.waitForEvent("dialog");
 
     await page.close({ runBeforeUnload: true });
+    const dialog = await dialogEvent;
+    await dialog.dismiss();
 
-    expect((await dialog).type()).toBe("beforeunload");
+    expect(dialog.type()).toBe("beforeunload");
+    await expect(page.getByLabel("Label")).toHaveValue("Gym");
   });
 });
