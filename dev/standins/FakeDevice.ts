@@ -33,7 +33,7 @@ export class FakeDevice implements DeviceAdapters {
   );
   readonly alarmPlayer = new FakeAlarmPlayer(this.process);
   readonly notifier = new FakeNotifier(this.process, this.timeSource);
-  readonly fallbackAlarm = new FakeFallbackAlarm(this.timeSource, this.alarmPlayer);
+  readonly fallbackAlarm = new FakeFallbackAlarm(this.timeSource, this.alarmPlayer, this.notifier);
   readonly mediaPermission = new FakeMediaPermission();
   readonly mediaIndex = new FakeMediaIndex(this.mediaPermission);
   readonly musicPlayer = new FakeMusicPlayer(this.process, this.audioOutput);
@@ -66,7 +66,7 @@ export class FakeDevice implements DeviceAdapters {
     this.process.kill();
     this.process.isUnlocked = false;
     this.backgroundScheduler.cancelWakeup();
-    this.fallbackAlarm.cancelNotification();
+    this.fallbackAlarm.resumeAfterBoot();
   }
 
   unlock(): void {
@@ -80,8 +80,7 @@ export class FakeDevice implements DeviceAdapters {
       this.process.isForeground() ||
       this.musicPlayer.playing ||
       this.speechEngine.isSpeaking ||
-      this.alarmPlayer.ring !== null ||
-      this.portalService.notification !== null
+      this.alarmPlayer.ring !== null
     );
   }
 }

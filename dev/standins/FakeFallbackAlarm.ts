@@ -2,6 +2,7 @@ import type { Disposer } from "../../src/core/Disposer";
 import type { FallbackAlarm } from "../../src/core/platform/adapters/alarm";
 import { MINUTE_MS, SECOND_MS } from "../../src/models/durations";
 import type { FakeAlarmPlayer } from "./FakeAlarmPlayer";
+import type { FakeNotifier } from "./FakeNotifier";
 import type { FakeTimeSource } from "./FakeTimeSource";
 
 // The values of FallbackAlarmScheduler.kt and FallbackNotification.kt.
@@ -21,6 +22,7 @@ export class FakeFallbackAlarm implements FallbackAlarm {
   constructor(
     private readonly timeSource: FakeTimeSource,
     private readonly alarmPlayer: FakeAlarmPlayer,
+    private readonly notifier: FakeNotifier,
   ) {}
 
   /** The instants of the notification that is sounding. Empty if it is silent. */
@@ -29,7 +31,7 @@ export class FakeFallbackAlarm implements FallbackAlarm {
     const isSounding =
       notification &&
       this.timeSource.getElapsedMs() - notification.postedElapsedMs < NOTIFICATION_TIMEOUT_MS;
-    return isSounding ? notification.instantsMs : [];
+    return isSounding && this.notifier.permissions.notifications ? notification.instantsMs : [];
   }
 
   async setInstants(instantsMs: number[]): Promise<void> {
@@ -50,6 +52,12 @@ export class FakeFallbackAlarm implements FallbackAlarm {
 
   async cancelNotification(): Promise<void> {
     this.notification = null;
+  }
+
+  resumeAfterBoot(): void {
+    this.notification = null;
+    this.soundedInstantsMs = [...this.stoppedInstantsMs];
+    this.armNextInstant();
   }
 
   pressStop(): void {

@@ -17,6 +17,7 @@ import type { AlarmFields } from "../../../models/Alarm";
 
 interface RingButtonProps {
   alarm: Pick<AlarmFields, "snoozeMin" | "overlayBg" | "overlayFg">;
+  disabled?: boolean;
   onPress(): void;
 }
 
@@ -56,12 +57,12 @@ function ButtonLabel({
   );
 }
 
-export function SnoozeButton({ alarm, onPress }: RingButtonProps): ReactNode {
+export function SnoozeButton({ alarm, ...pressProps }: RingButtonProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Touchable
       contentColor={alarm.overlayBg}
-      onPress={onPress}
+      {...pressProps}
       style={[styles.button, { backgroundColor: alarm.overlayFg, borderColor: alarm.overlayFg }]}
     >
       <ButtonLabel
@@ -73,12 +74,12 @@ export function SnoozeButton({ alarm, onPress }: RingButtonProps): ReactNode {
   );
 }
 
-export function DismissButton({ alarm: { overlayFg }, onPress }: RingButtonProps): ReactNode {
+export function DismissButton({ alarm: { overlayFg }, ...pressProps }: RingButtonProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Touchable
       contentColor={overlayFg}
-      onPress={onPress}
+      {...pressProps}
       style={[styles.button, { borderColor: overlayFg }]}
     >
       <ButtonLabel icon="alarm-off" text={t("alarm.dismiss")} color={overlayFg} />

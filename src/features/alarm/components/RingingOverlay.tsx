@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { ringingAlarmAtom } from "../../../atoms/alarmAtoms";
@@ -8,7 +8,7 @@ import { catchAndLog } from "../../../core/logging";
 import { useBackButton } from "../../../hooks/useBackButton";
 import { useRuntime } from "../../../hooks/useRuntime";
 import type { Alarm } from "../../../models/Alarm";
-import { dismissAlarm, snoozeAlarm } from "../services/alarmCommands";
+import { dismissAlarm, DOUBLE_TAP_TIMEOUT_MS, snoozeAlarm } from "../services/alarmCommands";
 import { RingingView } from "./RingingView";
 
 function ignoreBackPress(): void {}
@@ -16,7 +16,17 @@ function ignoreBackPress(): void {}
 function ActiveRing({ alarm }: { alarm: Alarm }): ReactNode {
   const runtime = useRuntime();
   const { time } = useAtomValue(localDateTimeAtom);
+  const [answerableAlarmId, setAnswerableAlarmId] = useState(alarm.id);
   useBackButton(true, ignoreBackPress);
+
+  useEffect(
+    () =>
+      runtime.adapters.timeSource.setTimer(
+        () => setAnswerableAlarmId(alarm.id),
+        DOUBLE_TAP_TIMEOUT_MS,
+      ),
+    [alarm.id, runtime],
+  );
 
   useEffect(() => {
     // Both are windows of their own, which would cover the overlay.
@@ -28,6 +38,7 @@ function ActiveRing({ alarm }: { alarm: Alarm }): ReactNode {
     <RingingView
       alarm={alarm}
       time={time}
+      disabled={alarm.id !== answerableAlarmId}
       onSnooze={() => snoozeAlarm(runtime)}
       onDismiss={() => dismissAlarm(runtime)}
     />
@@ -37,5 +48,5 @@ function ActiveRing({ alarm }: { alarm: Alarm }): ReactNode {
 /** Covers the whole app while an alarm rings. */
 export function RingingOverlay(): ReactNode {
   const alarm = useAtomValue(ringingAlarmAtom);
-  return alarm && <ActiveRing key={alarm.id} alarm={alarm} />;
+  return alarm && <ActiveRing alarm={alarm} />;
 }

@@ -17,6 +17,7 @@ interface RingingViewProps {
   alarm: AlarmFields;
   /** HH:MM. */
   time: string;
+  disabled?: boolean;
   onSnooze(): void;
   onDismiss(): void;
 }
@@ -24,7 +25,13 @@ interface RingingViewProps {
 const DIGIT_HEIGHT_FRACTION = 0.36;
 const TIME_WIDTH_FRACTION = 0.82;
 
-export function RingingView({ alarm, time, onSnooze, onDismiss }: RingingViewProps): ReactNode {
+export function RingingView({
+  alarm,
+  time,
+  disabled,
+  onSnooze,
+  onDismiss,
+}: RingingViewProps): ReactNode {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const use24h = useSetting("use24h");
@@ -61,10 +68,10 @@ export function RingingView({ alarm, time, onSnooze, onDismiss }: RingingViewPro
         </View>
         <View style={isLandscape ? styles.buttonRow : styles.buttonColumn}>
           <View style={isLandscape && styles.snoozeCell}>
-            <SnoozeButton alarm={alarm} onPress={onSnooze} />
+            <SnoozeButton alarm={alarm} disabled={disabled} onPress={onSnooze} />
           </View>
           <View style={isLandscape && styles.dismissCell}>
-            <DismissControl alarm={alarm} onPress={onDismiss} />
+            <DismissControl alarm={alarm} disabled={disabled} onPress={onDismiss} />
           </View>
         </View>
       </SafeAreaView>

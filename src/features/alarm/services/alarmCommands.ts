@@ -25,6 +25,9 @@ import { applyAlarmPatch, armAlarm, finishRing, snoozeRing } from "./alarmTransi
 import { listOccurrences } from "./pendingOccurrences";
 import { reconcileAlarms } from "./reconcileAlarms";
 
+/** A second press within this time must not answer the next of several coinciding alarms. */
+export const DOUBLE_TAP_TIMEOUT_MS = 500;
+
 export const TEST_ALARM_DELAY_SEC = 10;
 
 /** Returns the user's alarms. Throws a `StorageUnavailableError` if they could not be read. */

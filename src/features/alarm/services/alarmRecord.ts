@@ -56,7 +56,13 @@ function parseAlarmState(runtime: Runtime, data: unknown): AlarmState {
 export const alarmRecord: StoredRecord = {
   key: "alarms",
   formatVersion: 1,
-  applyData: (runtime, data) => runtime.store.set(alarmStateAtom, parseAlarmState(runtime, data)),
+  applyData(runtime, data) {
+    const state = parseAlarmState(runtime, data);
+    // A ring can change the volume while a restored backup is being written.
+    const priorAlarmVolume =
+      runtime.store.get(alarmStateAtom).priorAlarmVolume ?? state.priorAlarmVolume;
+    runtime.store.set(alarmStateAtom, { ...state, priorAlarmVolume });
+  },
   getData: ({ store }) => store.get(alarmStateAtom),
 };
 

@@ -1,14 +1,18 @@
+import { atom } from "jotai/vanilla";
+
 import { alarmFailureAtom, isRingingAtom, ringingAlarmAtom } from "../../../atoms/alarmAtoms";
 import { combineDisposers, type Disposer } from "../../../core/Disposer";
 import type { NotifierEvent } from "../../../core/platform/adapters/alarm";
 import type { Runtime } from "../../../core/Runtime";
 import { subscribeToTicks, type TickReason } from "../../../services/ticker";
-import { dismissAlarm, snoozeAlarm } from "./alarmCommands";
+import { dismissAlarm, DOUBLE_TAP_TIMEOUT_MS, snoozeAlarm } from "./alarmCommands";
 import { refreshAlarmDiagnostics } from "./alarmDiagnostics";
 import { getNotificationId } from "./alarmNotifications";
 import { invalidateTriggers } from "./armDeliveryPaths";
 import { nextTransitionMsAtom, reconcileAlarms } from "./reconcileAlarms";
 import { serviceNotificationIdAtom } from "./ringOutputs";
+
+const lastPressElapsedMsAtom = atom(-Infinity);
 
 function waitUntilNotRinging({ store }: Runtime): Promise<void> {
   return new Promise((resolve) => {
@@ -37,9 +41,13 @@ async function handleNotifierEvent(
     await runForegroundService(runtime, notificationId);
     return;
   }
+  const pressElapsedMs = runtime.adapters.timeSource.getElapsedMs();
   await reconcileAlarms(runtime);
   const alarm = runtime.store.get(ringingAlarmAtom);
-  if (alarm && getNotificationId(alarm.ring.dueMs) === notificationId) {
+  const isDoubleTap =
+    pressElapsedMs - runtime.store.get(lastPressElapsedMsAtom) < DOUBLE_TAP_TIMEOUT_MS;
+  if (alarm && getNotificationId(alarm.ring.dueMs) === notificationId && !isDoubleTap) {
+    runtime.store.set(lastPressElapsedMsAtom, pressElapsedMs);
     await (type === "snoozePressed" ? snoozeAlarm(runtime) : dismissAlarm(runtime));
   }
 }

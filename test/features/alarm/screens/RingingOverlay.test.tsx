@@ -65,6 +65,18 @@ test("leaves a snooze on the chip, where it can be cancelled", async () => {
   expect(device.alarmPlayer.ringCount).toBe(1);
 });
 
+test("keeps a double tap from dismissing a coinciding alarm", async () => {
+  await renderApp({ now: "06:59:30", alarms: [{ label: "Work" }, { label: "Pills" }] });
+  await waitSeconds(30);
+
+  await pressButton("Dismiss");
+  await pressButton("Dismiss");
+  await waitSeconds(1);
+
+  expect(screen.getByRole("heading", { name: "Pills" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Dismiss" })).toBeEnabled();
+});
+
 describe("Hold to dismiss", () => {
   async function renderHoldButton() {
     await renderBeforeAlarm({ holdToDismiss: true });

@@ -115,6 +115,16 @@ describe("primary path", () => {
     expect(getRingingId(runtime)).toBeNull();
   });
 
+  test("keeps a double tap on the notification from dismissing a coinciding alarm", async () => {
+    const { runtime, device } = await startRinging({}, { alarms: [{}, { id: "second" }] });
+    const event = { type: "dismissPressed", notificationId: NOTIFICATION_ID };
+
+    await device.notifier.deliverEvent(event);
+    await device.notifier.deliverEvent(event);
+
+    expect(getRingingId(runtime)).toBe("second");
+  });
+
   test("ignores a button of another instant's notification", async () => {
     const { runtime, device } = await startRinging();
 
@@ -192,6 +202,17 @@ describe("fallback path", () => {
     await advanceSeconds(90);
 
     expect(device.fallbackAlarm.soundingInstantsMs).toEqual([parseInstant("07:00")]);
+  });
+
+  test("resumes after a second reboot", async () => {
+    const { device } = await startBeforeAlarm();
+    device.reboot();
+    await advanceMinutes(2);
+
+    device.reboot();
+    await advanceSeconds(30);
+
+    expect(device.fallbackAlarm.soundingInstantsMs).toHaveLength(1);
   });
 
   test("sounds after a crash in mid-ring", async () => {
