@@ -6,7 +6,8 @@ import type { Runtime } from "../core/Runtime";
 import { Timer } from "../core/time/Timer";
 import { emitTick, subscribeToTicks, type TickReason } from "./ticker";
 
-type WakeupOwner = "alarm" | "alarmRecovery" | "announcement" | "brightnessSchedule" | "musicStop";
+type WakeupOwner =
+  "alarm" | "alarmRecovery" | "announcement" | "brightnessSchedule" | "musicStop" | "portal";
 
 const requestedInstantsAtom = atom<Partial<Record<WakeupOwner, number | null>>>({});
 

@@ -1,5 +1,6 @@
 import { atom } from "jotai/vanilla";
 
+import { isForegroundAtom } from "../../../atoms/deviceAtoms";
 import { type PortalState, portalStateAtom } from "../../../atoms/remoteAtoms";
 import { settingAtoms } from "../../../atoms/settingsAtoms";
 import { combineDisposers, type Disposer } from "../../../core/Disposer";
@@ -9,14 +10,18 @@ import { catchAndLog, logError } from "../../../core/logging";
 import type { TcpServer } from "../../../core/platform/adapters/network";
 import type { Runtime } from "../../../core/Runtime";
 import { SerialQueue } from "../../../core/SerialQueue";
+import { MINUTE_MS } from "../../../models/durations";
 import { loadRecord } from "../../../services/persistence";
 import { repeatEveryMinute } from "../../../services/repeatEveryMinute";
 import { getSettings } from "../../../services/settings";
+import { requestWakeup } from "../../../services/wakeups";
 import { handlePortalRequest } from "./handlePortalRequest";
 import { loginFailuresRecord } from "./loginGuard";
 import { removeExpiredSessions, revokeAllSessions } from "./sessions";
 
 export const PORTAL_PORT = 8080;
+
+const WAKEUP_INTERVAL_MS = 15 * MINUTE_MS;
 
 const portalQueueAtom = atom(() => new SerialQueue());
 const bindingAtom = atom<{ host: string; server: TcpServer } | null>(null);
@@ -90,12 +95,20 @@ async function syncService(
   }
 }
 
+/** In deep sleep no timer polls the address. Doze would delay wakeups that are closer together. */
+function requestAddressPoll(runtime: Runtime): void {
+  const needsPoll = getSettings(runtime).remoteEnabled && !runtime.store.get(isForegroundAtom);
+  const intervalIndex = Math.floor(runtime.adapters.timeSource.getNowMs() / WAKEUP_INTERVAL_MS);
+  requestWakeup(runtime, "portal", needsPoll ? (intervalIndex + 1) * WAKEUP_INTERVAL_MS : null);
+}
+
 /** Makes the server listen exactly while Remote is on and Wi-Fi has an address. */
 export function reconcilePortal(runtime: Runtime): Promise<void> {
   return runtime.store.get(portalQueueAtom).enqueue(async () => {
     const state = await syncServer(runtime);
     runtime.store.set(portalStateAtom, state);
     removeExpiredSessions(runtime);
+    requestAddressPoll(runtime);
     await catchAndLog("Updating the portal service", syncService(runtime, state));
   });
 }
@@ -109,6 +122,7 @@ export function startPortal(runtime: Runtime): Disposer {
     store.sub(settingAtoms.remoteEnabled, () => revokeAllSessions(runtime)),
     store.sub(settingAtoms.remoteEnabled, () => reconcilePortal(runtime)),
     adapters.network.subscribe(() => reconcilePortal(runtime)),
+    store.sub(isForegroundAtom, () => requestAddressPoll(runtime)),
     // An address change emits no event.
     repeatEveryMinute(runtime, settingAtoms.remoteEnabled, () => reconcilePortal(runtime)),
     () => store.get(portalQueueAtom).enqueue(() => closeServer(runtime)),
