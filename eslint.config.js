@@ -36,7 +36,15 @@ module.exports = [
   },
   {
     files: ["index.ts", "src/**"],
-    rules: { "no-restricted-imports": ["error", { patterns: [DEVELOPMENT_IMPORTS] }] },
+    rules: {
+      "no-restricted-imports": ["error", { patterns: [DEVELOPMENT_IMPORTS] }],
+      "no-restricted-properties": [
+        "error",
+        { property: "toSorted", message: "Hermes lacks it." },
+        { property: "groupBy", message: "Hermes lacks it." },
+        { property: "localeCompare", message: "It can stall for seconds on Hermes." },
+      ],
+    },
   },
   {
     files: ["src/**/services/**", "src/atoms/**", "src/models/**"],

@@ -5,7 +5,7 @@ import type {
   MediaPermission,
   TrackRow,
 } from "../../src/core/platform/adapters/media";
-import { foldText, sortByKey } from "../../src/core/sorting";
+import { sortByKey } from "../../src/core/sorting";
 import type { PageRange } from "../../src/models/Track";
 
 export class FakeMediaPermission implements MediaPermission {
@@ -59,12 +59,12 @@ export class FakeMediaIndex implements MediaIndex {
     terms: string[],
     { offset, limit }: PageRange,
   ): Promise<{ rows: TrackRow[]; totalCount: number }> {
-    const foldedTerms = terms.map(foldText);
+    const lowerCaseTerms = terms.map((term) => term.toLowerCase());
     const matches = (await this.queryRows()).filter(({ title, fileName, artist }) => {
-      const text = foldText(`${title ?? fileName}\n${artist ?? ""}`);
-      return foldedTerms.every((term) => text.includes(term));
+      const text = `${title ?? fileName}\n${artist ?? ""}`.toLowerCase();
+      return lowerCaseTerms.every((term) => text.includes(term));
     });
-    const rows = sortByKey(matches, ({ title, fileName }) => foldText(title ?? fileName));
+    const rows = sortByKey(matches, ({ title, fileName }) => (title ?? fileName).toLowerCase());
     return { rows: rows.slice(offset, offset + limit), totalCount: rows.length };
   }
 

@@ -8,6 +8,8 @@ export class FakeMusicPlayer implements MusicPlayer {
   currentItem: PlayerItem | null = null;
   nextItem: PlayerItem | null = null;
   playing = false;
+  /** As during a call: playback pauses again as soon as it starts. */
+  refusesAudioFocus = false;
   gain = 1;
   loadCount = 0;
   /** The number of items that have crossed the bridge. */
@@ -94,6 +96,9 @@ export class FakeMusicPlayer implements MusicPlayer {
         positionMs: this.output.getPositionMs(),
       });
     }
+    if (playing && this.refusesAudioFocus) {
+      this.setPlaying(false);
+    }
   }
 
   private makeCurrent(item: PlayerItem, positionMs: number): void {
@@ -113,8 +118,9 @@ export class FakeMusicPlayer implements MusicPlayer {
       this.setPlaying(true);
       this.events.emit({ type: "advanced", key: nextItem.key });
     } else {
-      this.setPlaying(false);
       this.events.emit({ type: "ended", key: endedItem.key });
+      this.output.seekTo(0);
+      this.setPlaying(false);
     }
   }
 }

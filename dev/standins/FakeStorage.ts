@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from "../../src/core/platform/adapters/storage";
 
 /** The size of Android's cursor window. */
-const MAX_READABLE_LENGTH = 2 * 1024 * 1024;
+const MAX_READABLE_BYTES = 2 * 1024 * 1024;
 
 export class FakeStorage implements KeyValueStorage {
   failsReads = false;
@@ -11,7 +11,7 @@ export class FakeStorage implements KeyValueStorage {
 
   async getItem(key: string): Promise<string | null> {
     const text = this.items.get(key) ?? null;
-    if (this.failsReads || (text?.length ?? 0) > MAX_READABLE_LENGTH) {
+    if (this.failsReads || new TextEncoder().encode(text ?? "").length > MAX_READABLE_BYTES) {
       throw new Error(`Cannot read key "${key}"`);
     }
     return text;

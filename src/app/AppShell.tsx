@@ -1,11 +1,12 @@
 import { useAtomValue } from "jotai";
 import { type ReactNode, useMemo } from "react";
-import { StyleSheet, useColorScheme, View } from "react-native";
-import { PaperProvider, Portal } from "react-native-paper";
+import { useColorScheme } from "react-native";
+import { PaperProvider } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { isRingingAtom } from "../atoms/alarmAtoms";
 import { renderPaperIcon } from "../components/Icon";
+import { CoverableLayer, ModalHost } from "../components/ModalPortal";
 import { RingingOverlay } from "../features/alarm/components/RingingOverlay";
 import { useSetting } from "../hooks/useSetting";
 import { ScreenStack } from "../navigation/ScreenStack";
@@ -30,16 +31,12 @@ export function AppShell(): ReactNode {
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       {/* Dialogs render in this inner host, so that the ringing overlay covers them too. */}
-      <View style={styles.screens} aria-hidden={isRinging}>
-        <Portal.Host>
+      <CoverableLayer isCovered={isRinging}>
+        <ModalHost>
           <ScreenStack />
-        </Portal.Host>
-      </View>
+        </ModalHost>
+      </CoverableLayer>
       <RingingOverlay />
     </PaperProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  screens: { flex: 1 },
-});

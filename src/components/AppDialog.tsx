@@ -1,17 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
-import { Dialog, Portal, Text } from "react-native-paper";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Dialog, Text } from "react-native-paper";
 
 import { SPACE } from "../app/spacing";
 import { useColors } from "../app/theme";
 import { ActionButton, type ActionButtonProps } from "./ActionButton";
+import { ModalPortal } from "./ModalPortal";
 
 interface AppDialogProps {
   title: string;
@@ -36,22 +31,18 @@ export function AppDialog({
   const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * SPACE.xl);
 
   return (
-    <Portal>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill}>
-          <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { width }]}>
-            <Dialog.Title>{title}</Dialog.Title>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            <View style={styles.actions}>
-              <ActionButton label={dismissLabel ?? t("common.cancel")} onPress={onDismiss} />
-              {action && <ActionButton {...action} />}
-            </View>
-          </Dialog>
+    <ModalPortal>
+      <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { width }]}>
+        <Dialog.Title>{title}</Dialog.Title>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        <View style={styles.actions}>
+          <ActionButton label={dismissLabel ?? t("common.cancel")} onPress={onDismiss} />
+          {action && <ActionButton {...action} />}
         </View>
-      </KeyboardAvoidingView>
-    </Portal>
+      </Dialog>
+    </ModalPortal>
   );
 }
 
@@ -65,7 +56,6 @@ export function DialogText({ children }: { children: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   dialog: { alignSelf: "center", marginHorizontal: 0, marginVertical: 0, maxHeight: "94%" },
   content: { gap: SPACE.sm, paddingHorizontal: SPACE.xl },
   actions: {

@@ -20,7 +20,7 @@ export const PILL_HEIGHT = 40;
 export function Notice({ icon, message, actionLabel, onPress }: NoticeContent): ReactNode {
   const colors = useColors();
   return (
-    <View role="alert" style={styles.container}>
+    <View role="alert" aria-live="polite" style={styles.container}>
       <Touchable
         onPress={onPress}
         hitSlop={SPACE.xs}

@@ -80,7 +80,7 @@ export function Row({
             <Text
               variant="bodySmall"
               numberOfLines={lineCount}
-              aria-live={hasError ? "polite" : undefined}
+              accessibilityLiveRegion={hasError ? "polite" : undefined}
               style={{ color: hasError ? colors.error : secondaryColor }}
             >
               {description}

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -20,7 +20,7 @@ export interface ScreenFrameProps {
 
 const HEADER_HEIGHT = 56;
 
-/** A header above content that stays clear of the system bars, a cutout and the keyboard. */
+/** A header above content that stays clear of the system bars and a cutout. */
 export function ScreenFrame({
   title,
   children,
@@ -32,29 +32,24 @@ export function ScreenFrame({
   const colors = useColors();
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.fill, { backgroundColor: colors.background }]}
-    >
-      <SafeAreaView style={styles.fill}>
-        <View style={styles.header}>
-          <IconAction
-            icon={isModal ? "close" : "arrow-left"}
-            label={isModal ? t("common.close") : t("common.back")}
-            onPress={onBack}
-          />
-          {typeof title === "string" ? (
-            <Text role="heading" variant="titleLarge" numberOfLines={1} style={styles.fill}>
-              {title}
-            </Text>
-          ) : (
-            <View style={styles.fill}>{title}</View>
-          )}
-          {actions}
-        </View>
-        <View style={styles.fill}>{children}</View>
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+    <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
+      <View style={styles.header}>
+        <IconAction
+          icon={isModal ? "close" : "arrow-left"}
+          label={isModal ? t("common.close") : t("common.back")}
+          onPress={onBack}
+        />
+        {typeof title === "string" ? (
+          <Text role="heading" variant="titleLarge" numberOfLines={1} style={styles.fill}>
+            {title}
+          </Text>
+        ) : (
+          <View style={styles.fill}>{title}</View>
+        )}
+        {actions}
+      </View>
+      <View style={styles.fill}>{children}</View>
+    </SafeAreaView>
   );
 }
 

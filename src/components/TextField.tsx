@@ -21,6 +21,7 @@ export function TextField({
     <View>
       <TextInput
         mode="outlined"
+        disableFullscreenUI
         label={label}
         aria-label={label}
         error={errorText !== undefined}
@@ -29,7 +30,7 @@ export function TextField({
         {...inputProps}
       />
       {errorText && (
-        <HelperText type="error" role="alert">
+        <HelperText type="error" role="alert" accessibilityLiveRegion="polite">
           {errorText}
         </HelperText>
       )}

@@ -16,7 +16,7 @@ function padNumber(digits: string): string {
 }
 
 /** Lowercases `text` and removes its accents. */
-export function foldText(text: string): string {
+function foldText(text: string): string {
   const lowerCaseText = text.toLowerCase();
   // On Android, each `normalize` call goes through JNI.
   return NON_ASCII_PATTERN.test(text)
@@ -31,8 +31,8 @@ export function createNaturalSortKey(text: string): string {
 
 /** Returns a stably sorted copy of `items`. Calls `getSortKey` once per item. */
 export function sortByKey<Item>(items: Item[], getSortKey: (item: Item) => string): Item[] {
-  // The default sort compares strings in native code, several times faster than a comparator in
-  // an interpreter. Each key therefore carries the index of its item.
+  // The default sort compares strings without calling back into the interpreter. Each key
+  // therefore carries the index of its item.
   const indexWidth = String(items.length).length;
   return items
     .map((item, index) => `${getSortKey(item)}\0${String(index).padStart(indexWidth, "0")}`)

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from "react";
 import { Keyboard } from "react-native";
-import { Portal } from "react-native-paper";
 
+import { ModalPortal } from "../../../components/ModalPortal";
 import { useBackButton } from "../../../hooks/useBackButton";
 import type { AlarmFields } from "../../../models/Alarm";
 import { useSoundPreview } from "../hooks/useSoundPreview";
@@ -23,8 +23,8 @@ export function RingingPreview({ fields, onClose }: RingingPreviewProps): ReactN
   }, [playPreview, fields.soundUri]);
 
   return (
-    <Portal>
+    <ModalPortal>
       <RingingView alarm={fields} time={fields.time} onSnooze={onClose} onDismiss={onClose} />
-    </Portal>
+    </ModalPortal>
   );
 }

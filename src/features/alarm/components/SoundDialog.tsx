@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Portal } from "react-native-paper";
 
 import { SPACE } from "../../../app/spacing";
 import { ActionButton } from "../../../components/ActionButton";
 import { ListCard } from "../../../components/Card";
+import { ModalPortal } from "../../../components/ModalPortal";
 import { RadioRow } from "../../../components/RadioRow";
 import { RowGroup } from "../../../components/RowGroup";
 import { ScreenFrame } from "../../../components/ScreenFrame";
@@ -111,7 +111,7 @@ export function SoundDialog({
   );
 
   return (
-    <Portal>
+    <ModalPortal>
       <View role="dialog" aria-modal style={StyleSheet.absoluteFill}>
         <ScreenFrame
           title={t("alarm.sound")}
@@ -127,7 +127,7 @@ export function SoundDialog({
           </PaneRow>
         </ScreenFrame>
       </View>
-    </Portal>
+    </ModalPortal>
   );
 }
 

@@ -1,3 +1,4 @@
+import { isDimmedAtom } from "../../../atoms/displayAtoms";
 import type { Runtime } from "../../../core/Runtime";
 import { Timer } from "../../../core/time/Timer";
 import { applySettings, getSettings, patchSettings } from "../../../services/settings";
@@ -43,7 +44,9 @@ export class LevelSwipe {
 
   startSwipe({ x, y }: Point): void {
     const isVertical = Math.abs(y - this.touchStart.y) >= Math.abs(x - this.touchStart.x);
-    const name = isVertical ? getZoneLevel(this.touchStart.x / this.screen.width) : null;
+    // The first touch on a dimmed screen only wakes it.
+    const changesLevel = isVertical && !this.runtime.store.get(isDimmedAtom);
+    const name = changesLevel ? getZoneLevel(this.touchStart.x / this.screen.width) : null;
     this.hasMoved = true;
     this.level = name && { name, startValue: getSettings(this.runtime)[name] };
     this.bubbleTimer.cancel();

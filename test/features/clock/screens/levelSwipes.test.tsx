@@ -67,6 +67,15 @@ test("changes nothing in the middle 20%", async () => {
   expect(device.display.brightness).toBe(0.5);
 });
 
+test("only wakes a dimmed screen", async () => {
+  const { device } = await renderApp({ settings: { brightness: 0.5 } });
+  await waitSeconds(60);
+
+  await swipeUp(RIGHT_X, SHORT_DISTANCE);
+
+  expect(device.display.brightness).toBe(0.5);
+});
+
 test("shows the level in a bubble for a moment", async () => {
   await renderApp();
 

@@ -158,6 +158,14 @@ describe("native events", () => {
     expect(getPlayerState(runtime)).toEqual(expectedState);
   });
 
+  test("stays paused if audio focus is refused", async () => {
+    const { runtime } = await startPlaying({
+      prepareDevice: ({ musicPlayer }) => (musicPlayer.refusesAudioFocus = true),
+    });
+
+    expect(getPlayerState(runtime).playing).toBe(false);
+  });
+
   test("obeys the lock screen's seek", async () => {
     const { runtime, device } = await startPlaying();
 

@@ -1,0 +1,48 @@
+import { atom, useAtomValue, useSetAtom } from "jotai";
+import { type ReactNode, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { Portal } from "react-native-paper";
+
+const openModalCountAtom = atom(0);
+
+/** Renders `children` above the screens, which screen readers then skip. */
+export function ModalPortal({ children }: { children: ReactNode }): ReactNode {
+  const setOpenModalCount = useSetAtom(openModalCountAtom);
+
+  useEffect(() => {
+    setOpenModalCount((count) => count + 1);
+    return () => setOpenModalCount((count) => count - 1);
+  }, [setOpenModalCount]);
+
+  return <Portal>{children}</Portal>;
+}
+
+/** Hides `children` from screen readers while `isCovered`. Android has no `aria-modal`. */
+export function CoverableLayer({
+  isCovered,
+  children,
+}: {
+  isCovered: boolean;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    // Without `collapsable`, each change would re-parent the native screens and remove them.
+    <View collapsable={false} aria-hidden={isCovered} style={styles.layer}>
+      {children}
+    </View>
+  );
+}
+
+/** The host of every `ModalPortal` inside `children`. */
+export function ModalHost({ children }: { children: ReactNode }): ReactNode {
+  const hasOpenModal = useAtomValue(openModalCountAtom) > 0;
+  return (
+    <Portal.Host>
+      <CoverableLayer isCovered={hasOpenModal}>{children}</CoverableLayer>
+    </Portal.Host>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+});
