@@ -7,7 +7,6 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 
 import { SPACE } from "../../../app/spacing";
 import { CLOCK_COLORS, DARK_THEME } from "../../../app/theme";
-import { minuteStartMsAtom } from "../../../atoms/deviceAtoms";
 import {
   brightnessRampProgressAtom,
   isClockVisibleAtom,
@@ -15,7 +14,6 @@ import {
 } from "../../../atoms/displayAtoms";
 import { ToastHost } from "../../../components/ToastHost";
 import { useRuntime } from "../../../hooks/useRuntime";
-import { useSetting } from "../../../hooks/useSetting";
 import type { ScreenProps } from "../../../navigation/types";
 import { PlayerBar } from "../../player/components/PlayerBar";
 import { BrightnessRampGlow } from "../components/BrightnessRampGlow";
@@ -24,13 +22,13 @@ import { ClockTimeButton } from "../components/ClockTimeButton";
 import { ClockTopBar } from "../components/ClockTopBar";
 import { GestureHint } from "../components/GestureHint";
 import { LevelBubble } from "../components/LevelBubble";
+import { PixelShiftLayer } from "../components/PixelShiftLayer";
 import { WakeOverlay } from "../components/WakeOverlay";
 import { useClockLayout } from "../hooks/useClockAppearance";
 import { useClockLifecycle } from "../hooks/useClockLifecycle";
 import { useLevelSwipe } from "../hooks/useLevelSwipe";
 import { wakeDisplay } from "../services/autoDim";
 import { hideGestureHint } from "../services/gestureHint";
-import { getPixelShift } from "../services/getPixelShift";
 
 export function ClockScreen({ navigation }: ScreenProps<"Clock">): ReactNode {
   const runtime = useRuntime();
@@ -40,8 +38,6 @@ export function ClockScreen({ navigation }: ScreenProps<"Clock">): ReactNode {
   const isDimmed = useAtomValue(isDimmedAtom);
   const isRamping = useAtomValue(brightnessRampProgressAtom) !== null;
   const isVisible = useAtomValue(isClockVisibleAtom);
-  const minuteStartMs = useAtomValue(minuteStartMsAtom);
-  const shift = useSetting("pixelShift") ? getPixelShift(minuteStartMs, screen) : { x: 0, y: 0 };
   useClockLifecycle();
 
   /** Observes every touch and leaves it to its target. */
@@ -50,12 +46,6 @@ export function ClockScreen({ navigation }: ScreenProps<"Clock">): ReactNode {
     hideGestureHint(runtime);
     return false;
   }
-
-  const contentStyle = {
-    left: layout.left,
-    width: layout.width,
-    transform: [{ translateX: shift.x }, { translateY: shift.y }],
-  };
 
   return (
     <ThemeProvider theme={DARK_THEME}>
@@ -67,7 +57,7 @@ export function ClockScreen({ navigation }: ScreenProps<"Clock">): ReactNode {
           onStartShouldSetResponderCapture={handleTouchCapture}
         >
           <BrightnessRampGlow />
-          <View testID="clock-content" style={[styles.content, contentStyle]}>
+          <PixelShiftLayer screen={screen} layout={layout}>
             <View style={[styles.band, layout.digits]}>
               <ClockTimeButton height={layout.digits.height} wasSwipe={wasSwipe} />
             </View>
@@ -94,7 +84,7 @@ export function ClockScreen({ navigation }: ScreenProps<"Clock">): ReactNode {
                 <ToastHost insets={{ bottom: screen.height - layout.playerBar.top - SPACE.md }} />
               </>
             )}
-          </View>
+          </PixelShiftLayer>
         </View>
       </GestureDetector>
       {isDimmed && <WakeOverlay />}
@@ -104,7 +94,6 @@ export function ClockScreen({ navigation }: ScreenProps<"Clock">): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: "hidden", backgroundColor: CLOCK_COLORS.background },
-  content: { position: "absolute", height: "100%" },
   band: { position: "absolute", width: "100%" },
   bubbles: {
     flex: 1,
