@@ -13,7 +13,11 @@ const REACT_IMPORTS = {
 
 module.exports = [
   { ignores: ["android/", "build/", "src/generated/"] },
-  ...reactNativeConfig,
+  ...reactNativeConfig.map((config) =>
+    config.files?.includes("**/*.ts")
+      ? { ...config, files: [...config.files, "**/*.mts"] }
+      : config,
+  ),
   {
     plugins: { "simple-import-sort": simpleImportSort },
     rules: {
@@ -26,7 +30,7 @@ module.exports = [
     },
   },
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{ts,tsx,mts}"],
     ignores: ["test/**"],
     rules: {
       "@typescript-eslint/consistent-type-imports": "error",

@@ -34,8 +34,9 @@ async function storeQueue(
   { mediaIndex }: DeviceAdapters,
   searchTerm: string,
 ): Promise<void> {
-  const { rows } = await mediaIndex.searchTracks([], { offset: 0, limit: Infinity });
-  const row = rows.find(({ title }) => title?.includes(searchTerm)) ?? rows[0];
+  const { rows } = await mediaIndex.searchTracks([searchTerm], { offset: 0, limit: 1 });
+  const [directory] = await mediaIndex.listDirectories();
+  const row = rows[0] ?? (directory && (await mediaIndex.findTrack(directory.coverTrackUri)));
   if (row) {
     storeRecord(device, "queue", { directory: row.directory, trackCount: 0, shuffle: null });
     storeRecord(device, "position", {

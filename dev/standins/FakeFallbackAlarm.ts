@@ -57,7 +57,7 @@ export class FakeFallbackAlarm implements FallbackAlarm {
   resumeAfterBoot(): void {
     this.notification = null;
     this.soundedInstantsMs = [...this.stoppedInstantsMs];
-    this.armNextInstant();
+    this.armNextInstant(0);
   }
 
   pressStop(): void {
@@ -79,13 +79,13 @@ export class FakeFallbackAlarm implements FallbackAlarm {
     );
   }
 
-  private armNextInstant(): void {
+  private armNextInstant(gracePeriodMs = GRACE_PERIOD_MS): void {
     this.cancelSystemAlarm?.();
     const pendingInstantsMs = this.listPendingInstants();
     if (pendingInstantsMs.length > 0) {
       const triggerAtMs = Math.max(
         Math.min(...pendingInstantsMs) + TRIGGER_DELAY_MS,
-        this.timeSource.getNowMs() + GRACE_PERIOD_MS,
+        this.timeSource.getNowMs() + gracePeriodMs,
       );
       this.cancelSystemAlarm = this.timeSource.setSystemAlarm(triggerAtMs, () =>
         this.soundDueInstants(),
