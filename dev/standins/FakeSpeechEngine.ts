@@ -1,6 +1,6 @@
 import type { SpeechEngine, Voice } from "../../src/core/platform/adapters/speech";
 
-export const UTTERANCE_DURATION_MS = 2000;
+const UTTERANCE_DURATION_MS = 2000;
 
 export function buildVoice(id: string, overrides: Partial<Voice> = {}): Voice {
   return {

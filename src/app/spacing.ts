@@ -1,6 +1,6 @@
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const CORNER_RADIUS = { sm: 8, md: 12, lg: 16, xl: 28, full: 999 } as const;
+export const CORNER_RADIUS = { sm: 8, md: 12, lg: 16, full: 999 } as const;
 
 export const TOUCH_TARGET_SIZE = 48;
 

@@ -33,8 +33,10 @@ export function AppDialog({
   return (
     <ModalPortal>
       <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { width }]}>
-        <Dialog.Title>{title}</Dialog.Title>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Text role="heading" variant="headlineSmall" style={styles.title}>
+            {title}
+          </Text>
           {children}
         </ScrollView>
         <View style={styles.actions}>
@@ -57,6 +59,7 @@ export function DialogText({ children }: { children: string }): ReactNode {
 
 const styles = StyleSheet.create({
   dialog: { alignSelf: "center", marginHorizontal: 0, marginVertical: 0, maxHeight: "94%" },
+  title: { paddingBottom: SPACE.sm },
   content: { gap: SPACE.sm, paddingHorizontal: SPACE.xl },
   actions: {
     flexDirection: "row",
@@ -64,6 +67,6 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     columnGap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
+    paddingVertical: SPACE.sm,
   },
 });

@@ -37,7 +37,7 @@ interface RowProps extends RowLabelProps, AccessibilityProps {
 }
 
 const MIN_HEIGHT = 56;
-const MIN_LABEL_WIDTH = 148;
+const MIN_LABEL_WIDTH = 160;
 
 export function Row({
   title,
@@ -124,11 +124,12 @@ const styles = StyleSheet.create({
     flexGrow: 1000,
     flexShrink: 1,
     flexBasis: MIN_LABEL_WIDTH,
+    minHeight: 40,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.lg,
   },
-  texts: { flex: 1, paddingVertical: SPACE.xs },
+  texts: { flex: 1, paddingVertical: 6 },
   selected: { borderRadius: CORNER_RADIUS.lg },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ActivityIndicator, Text } from "react-native-paper";
 
-import { CORNER_RADIUS, SPACE } from "../app/spacing";
+import { SPACE } from "../app/spacing";
 import { PRESSED_ALPHA, useColors } from "../app/theme";
 import { ActionButton, type ActionButtonProps } from "./ActionButton";
 import { Icon, type IconName } from "./Icon";
@@ -16,7 +16,9 @@ interface StateMessageProps {
   actions?: ActionButtonProps[];
 }
 
-const BADGE_SIZE = 88;
+/** A short window gets the small badge, so that the actions stay in view. */
+const BADGE_SIZES = { regular: 88, small: 52 };
+const REGULAR_BADGE_MIN_HEIGHT = 400;
 const MAX_TEXT_WIDTH = 400;
 
 /** The empty, denied or error state of a screen or a card. */
@@ -28,12 +30,19 @@ export function StateMessage({
   actions = [],
 }: StateMessageProps): ReactNode {
   const colors = useColors();
-  const badgeColor = tone === "error" ? colors.errorContainer : colors[tone] + PRESSED_ALPHA;
+  const isShort = useWindowDimensions().height < REGULAR_BADGE_MIN_HEIGHT;
+  const size = isShort ? BADGE_SIZES.small : BADGE_SIZES.regular;
+  const backgroundColor = tone === "error" ? colors.errorContainer : colors[tone] + PRESSED_ALPHA;
 
   return (
     <View style={styles.container}>
-      <View style={[styles.badge, { backgroundColor: badgeColor }]}>
-        <Icon name={icon} size={BADGE_SIZE / 2} color={colors[tone]} />
+      <View
+        style={[
+          styles.badge,
+          { width: size, height: size, borderRadius: size / 3, backgroundColor },
+        ]}
+      >
+        <Icon name={icon} size={size / 2} color={colors[tone]} />
       </View>
       <Text role="heading" variant="titleLarge" style={styles.text}>
         {title}
@@ -89,9 +98,6 @@ const styles = StyleSheet.create({
     padding: SPACE.lg,
   },
   badge: {
-    width: BADGE_SIZE,
-    height: BADGE_SIZE,
-    borderRadius: CORNER_RADIUS.xl,
     alignItems: "center",
     justifyContent: "center",
     marginVertical: SPACE.sm,

@@ -1,4 +1,4 @@
-export type RepeatPattern = "once" | "everyDay" | "weekdays" | "custom";
+export type RepeatPattern = "once" | "everyDay" | "weekdays" | "weekends" | "custom";
 
 /** Returns the seven weekdays (0 for Sunday) in display order. */
 export function listWeekdays(firstWeekday: number): number[] {
@@ -14,6 +14,8 @@ export function getRepeatPattern(days: number[]): RepeatPattern {
       return "everyDay";
     case "12345":
       return "weekdays";
+    case "06":
+      return "weekends";
     default:
       return "custom";
   }

@@ -2,7 +2,6 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
 import { DeviceEventEmitter, Dimensions } from "react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { App } from "../../src/app/App";
 import { startTestRuntime, type TestRuntimeOptions } from "./startTestRuntime";
@@ -19,7 +18,6 @@ export async function renderApp({
   ...options
 }: TestRuntimeOptions & { size?: typeof LANDSCAPE } = {}) {
   Dimensions.set({ window: { ...size, scale: 2, fontScale: 1 } });
-  jest.mocked(useSafeAreaFrame).mockReturnValue({ x: 0, y: 0, ...size });
   const { runtime, device } = await startTestRuntime(options);
   const onCommit = jest.fn();
   render(

@@ -79,11 +79,6 @@ export function getLastElapsedDate(time: string, nowMs: number, timeZone: string
   return date;
 }
 
-/** Returns the latest instant of the daily `time` that is at or before `nowMs`. */
-export function getPreviousDailyInstantMs(time: string, nowMs: number, timeZone: string): number {
-  return getInstantMs(getLastElapsedDate(time, nowMs, timeZone), time, timeZone);
-}
-
 /** Returns the earliest instant of the daily `time` that is after `nowMs`. */
 export function getNextDailyInstantMs(time: string, nowMs: number, timeZone: string): number {
   return getInstantMs(addDays(getLastElapsedDate(time, nowMs, timeZone), 1), time, timeZone);

@@ -24,6 +24,10 @@ interface RingingViewProps {
 
 const DIGIT_HEIGHT_FRACTION = 0.36;
 const TIME_WIDTH_FRACTION = 0.82;
+const MIN_DIGIT_HEIGHT = 48;
+
+/** The height of the label, the buttons and their margins. */
+const RESERVED_HEIGHT = 250;
 
 export function RingingView({
   alarm,
@@ -40,6 +44,7 @@ export function RingingView({
   const label = alarm.label || t("alarm.defaultLabel");
   const digitHeight = Math.min(
     height * DIGIT_HEIGHT_FRACTION,
+    Math.max(height - RESERVED_HEIGHT, MIN_DIGIT_HEIGHT),
     (width * TIME_WIDTH_FRACTION) / getTimeWidthRatio(getTimeParts(time, use24h), "bold"),
   );
 

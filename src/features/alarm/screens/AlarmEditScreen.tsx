@@ -15,7 +15,7 @@ import { RingOptionsCard } from "../components/RingOptionsCard";
 import { UnsavedChangesGuard } from "../components/UnsavedChangesGuard";
 import { useAlarmDraft } from "../hooks/useAlarmDraft";
 
-const OPTIONS_PANE_WEIGHT = 1.25;
+const OPTIONS_PANE_WEIGHT = 1.15;
 
 export function AlarmEditScreen({ navigation, route }: ScreenProps<"AlarmEdit">): ReactNode {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { Text } from "react-native-paper";
 
 import { SPACE, TOUCH_TARGET_SIZE } from "../../../app/spacing";
 import { isDimmedAtom } from "../../../atoms/displayAtoms";
+import { sleepTimerAtom } from "../../../atoms/playerAtoms";
 import { Icon, type IconName } from "../../../components/Icon";
 import { Notice } from "../../../components/Notice";
 import { NextAlarmChip } from "../../alarm/components/NextAlarmChip";
@@ -13,7 +14,11 @@ import { useInstantFormats } from "../../alarm/hooks/useInstantFormats";
 import { nextOccurrenceAtom } from "../../alarm/services/pendingOccurrences";
 import { useLoginBlockedNotice } from "../../remote/hooks/useLoginBlockedNotice";
 import { useClockPalette } from "../hooks/useClockAppearance";
+import type { ClockLayout } from "../services/getClockLayout";
 import { ClockIcons } from "./ClockIcons";
+
+/** A narrower single row has no room for the whole alarm chip beside another chip. */
+const WIDE_BAR_MIN_WIDTH = 720;
 
 function DimmedLabel({ icon, text }: { icon: IconName; text: string }): ReactNode {
   const color = useClockPalette().secondary;
@@ -28,13 +33,17 @@ function DimmedLabel({ icon, text }: { icon: IconName; text: string }): ReactNod
 }
 
 /** The next alarm, the most urgent warning and the icons. */
-export function ClockTopBar({ isStacked }: { isStacked: boolean }): ReactNode {
+export function ClockTopBar({ layout: { isStacked, width } }: { layout: ClockLayout }): ReactNode {
   const isDimmed = useAtomValue(isDimmedAtom);
   const occurrence = useAtomValue(nextOccurrenceAtom);
   const { formatTime } = useInstantFormats();
   const [alarmNotice] = useAlarmNotices({ warnsWithoutAlarms: false });
   const loginNotice = useLoginBlockedNotice();
   const notice = alarmNotice ?? loginNotice;
+  const hasSleepTimer = useAtomValue(sleepTimerAtom) !== null;
+  const isNarrow = !isStacked && width < WIDE_BAR_MIN_WIDTH;
+  const isChipHidden = isNarrow && notice !== null;
+  const isChipCompact = isNarrow ? hasSleepTimer : notice !== null && !isStacked;
   const statusStyle = isStacked ? styles.statusColumn : styles.statusRow;
 
   if (isDimmed) {
@@ -48,8 +57,8 @@ export function ClockTopBar({ isStacked }: { isStacked: boolean }): ReactNode {
   return (
     <View style={isStacked ? styles.stackedBar : styles.bar}>
       <View style={statusStyle}>
-        {occurrence && (
-          <NextAlarmChip occurrence={occurrence} isCompact={notice !== null && !isStacked} />
+        {occurrence && !isChipHidden && (
+          <NextAlarmChip occurrence={occurrence} isCompact={isChipCompact} />
         )}
         {notice && <Notice {...notice} />}
       </View>

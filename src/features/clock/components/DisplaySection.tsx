@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { SPACE } from "../../../app/spacing";
 import { CLOCK_COLORS } from "../../../app/theme";
-import { ListCard, RowCard } from "../../../components/Card";
+import { Card, RowCard } from "../../../components/Card";
 import { ColorRow } from "../../../components/ColorRow";
 import { SegmentedRow } from "../../../components/SegmentedRow";
 import { SettingSegments, SettingSlider, SettingSwitch } from "../../../components/SettingRows";
@@ -23,7 +23,7 @@ export function DisplaySection(): ReactNode {
   const formatPercent = (value: number): string => t("common.percent", { value });
 
   return (
-    <ListCard>
+    <Card style={styles.card}>
       <View style={styles.preview}>
         <ClockPreview />
       </View>
@@ -71,10 +71,11 @@ export function DisplaySection(): ReactNode {
           />
         </RowCard>
       </ScrollView>
-    </ListCard>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { flexShrink: 1 },
   preview: { padding: SPACE.md, paddingBottom: SPACE.xs },
 });

@@ -10,50 +10,38 @@ import { Icon, type IconName } from "../../../components/Icon";
 import { isGestureHintVisibleAtom } from "../services/gestureHint";
 import type { ClockLayout } from "../services/getClockLayout";
 
-const SWIPE_HINT_WIDTH = 84;
-const TAP_HINT_HEIGHT = 48;
+const STACKED_BAND_HEIGHT = 80;
 
 function HintLabel({ icon, text }: { icon: IconName; text: string }): ReactNode {
   const color = useColors().outline;
   return (
-    <>
+    <View style={styles.label}>
       <Icon name={icon} size={20} color={color} />
-      <Text variant="bodySmall" style={[styles.text, { color }]}>
+      <Text variant="bodySmall" style={{ color }}>
         {text}
       </Text>
-    </>
+    </View>
   );
 }
 
 /** Names the tap and the two swipes on the first launch. Touches pass through it. */
-export function GestureHint({
-  layout: { digits, date, isStacked },
-}: {
-  layout: ClockLayout;
-}): ReactNode {
+export function GestureHint({ layout }: { layout: ClockLayout }): ReactNode {
   const { t } = useTranslation();
   if (!useAtomValue(isGestureHintVisibleAtom)) {
     return null;
   }
 
+  const { topBar, digits, date, isStacked } = layout;
+  const aboveDigits = { top: digits.top - STACKED_BAND_HEIGHT, height: STACKED_BAND_HEIGHT };
+  const belowDate = { top: date.top + date.height, height: STACKED_BAND_HEIGHT };
   return (
     <>
-      <View style={[styles.band, styles.tapHint, { top: digits.top - TAP_HINT_HEIGHT }]}>
+      <View style={[styles.band, isStacked ? [aboveDigits, styles.centered] : topBar]}>
         <HintLabel icon="gesture-tap" text={t("clock.hints.tap")} />
       </View>
-      <View
-        style={[
-          styles.band,
-          styles.swipeHints,
-          isStacked ? { top: date.top + date.height + SPACE.xxl } : digits,
-        ]}
-      >
-        <View style={styles.swipeHint}>
-          <HintLabel icon="gesture-swipe-vertical" text={t("clock.hints.volume")} />
-        </View>
-        <View style={styles.swipeHint}>
-          <HintLabel icon="gesture-swipe-vertical" text={t("clock.hints.brightness")} />
-        </View>
+      <View style={[styles.band, isStacked ? belowDate : date]}>
+        <HintLabel icon="gesture-swipe-vertical" text={t("clock.hints.volume")} />
+        <HintLabel icon="gesture-swipe-vertical" text={t("clock.hints.brightness")} />
       </View>
     </>
   );
@@ -65,10 +53,10 @@ const styles = StyleSheet.create({
     width: "100%",
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "space-between",
+    paddingHorizontal: SPACE.sm,
     pointerEvents: "none",
   },
-  tapHint: { height: TAP_HINT_HEIGHT, justifyContent: "center", gap: SPACE.sm },
-  swipeHints: { justifyContent: "space-between" },
-  swipeHint: { width: SWIPE_HINT_WIDTH, alignItems: "center", gap: SPACE.xs },
-  text: { textAlign: "center" },
+  centered: { justifyContent: "center" },
+  label: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
 });

@@ -1,9 +1,9 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { ThemeProvider } from "react-native-paper";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACE } from "../../../app/spacing";
 import { CLOCK_COLORS, DARK_THEME } from "../../../app/theme";
@@ -32,7 +32,7 @@ import { hideGestureHint } from "../services/gestureHint";
 
 export function ClockScreen({ navigation }: ScreenProps<"Clock">): ReactNode {
   const runtime = useRuntime();
-  const screen = useSafeAreaFrame();
+  const screen = useWindowDimensions();
   const layout = useClockLayout(screen, useSafeAreaInsets());
   const { gesture, wasSwipe } = useLevelSwipe(screen);
   const isDimmed = useAtomValue(isDimmedAtom);
@@ -65,7 +65,7 @@ export function ClockScreen({ navigation }: ScreenProps<"Clock">): ReactNode {
               <ClockDate height={layout.date.height} />
             </View>
             <View style={[styles.band, layout.topBar]}>
-              <ClockTopBar isStacked={layout.isStacked} />
+              <ClockTopBar layout={layout} />
             </View>
             {!isDimmed && !isRamping && (
               <>

@@ -46,7 +46,7 @@ const MIN_DATE_HEIGHT = 22;
 const MIN_DATE_GAP = 6;
 
 const STACKED_TOP_ROW_COUNT = 3;
-const STACKED_PLAYER_ROW_COUNT = 2;
+const STACKED_PLAYER_BAR_HEIGHT = 2 * TOUCH_TARGET_SIZE + SPACE.xl;
 
 /** The widest time, so that the digits keep their size when the hour gains a digit. */
 const WIDEST_TIME = "10:00";
@@ -122,7 +122,7 @@ export function getClockLayout(
     top: insets.top + marginY,
     height: TOUCH_TARGET_SIZE * (isStacked ? STACKED_TOP_ROW_COUNT : 1),
   };
-  const playerBarHeight = TOUCH_TARGET_SIZE * (isStacked ? STACKED_PLAYER_ROW_COUNT : 1);
+  const playerBarHeight = isStacked ? STACKED_PLAYER_BAR_HEIGHT : TOUCH_TARGET_SIZE;
   const playerBar = {
     top: screen.height - insets.bottom - marginY - playerBarHeight,
     height: playerBarHeight,

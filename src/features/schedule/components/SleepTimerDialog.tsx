@@ -68,5 +68,5 @@ export function SleepTimerDialog({ onClose }: { onClose(): void }): ReactNode {
 
 const styles = StyleSheet.create({
   options: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm, paddingTop: SPACE.xs },
-  option: { flexGrow: 1, minWidth: 138 },
+  option: { flexGrow: 1, minWidth: 116 },
 });

@@ -77,7 +77,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
 }
 
 const styles = StyleSheet.create({
-  sidebarRow: { borderRadius: CORNER_RADIUS.lg },
+  sidebarRow: { paddingVertical: 2, borderRadius: CORNER_RADIUS.lg },
   contentPane: { flex: 1.8 },
   groups: { gap: SPACE.lg, paddingTop: SPACE.md },
   hubRow: { minHeight: 63 },

@@ -48,6 +48,12 @@ test("a swipe deletes an alarm, and Undo restores it", async ({ page }) => {
   await expect(workSwitch).toBeInViewport();
 });
 
+test("the Clock follows a change of the window's size", async ({ page }) => {
+  await page.setViewportSize({ width: 412, height: 915 });
+
+  await expect(getButton(page, "9:05 PM")).toBeInViewport({ ratio: 1 });
+});
+
 test("a slider drag changes its setting", async ({ page }) => {
   await openSettingsSection(page, "Display");
   const { x, y, width, height } = await page
