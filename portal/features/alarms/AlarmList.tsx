@@ -9,8 +9,8 @@ import { StateMessage } from "../../components/StateMessage";
 import { useStatus } from "../../hooks/useStatus";
 import { t } from "../../i18n";
 import { formatTimeUntil } from "../../i18n/formats";
-import { AlarmCard } from "./AlarmCard";
 import { openNewDraft } from "./alarmDraft";
+import { AlarmListItem } from "./AlarmListItem";
 
 interface AlarmListProps {
   alarms: AlarmResponse[];
@@ -55,7 +55,7 @@ export function AlarmList({ alarms, settings }: AlarmListProps): VNode {
       {isAtLimit && <p class="notice">{t("alarms.limitReached", { count: MAX_ALARM_COUNT })}</p>}
       <ul class="columns">
         {alarms.map((alarm) => (
-          <AlarmCard key={alarm.id} alarm={alarm} />
+          <AlarmListItem key={alarm.id} alarm={alarm} />
         ))}
       </ul>
     </>

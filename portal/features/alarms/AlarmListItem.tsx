@@ -13,7 +13,7 @@ import { openDraft } from "./alarmDraft";
 import { AlarmSummary } from "./AlarmSummary";
 import { SkipButton } from "./SkipButton";
 
-export function AlarmCard({ alarm }: { alarm: AlarmResponse }): VNode {
+export function AlarmListItem({ alarm }: { alarm: AlarmResponse }): VNode {
   const { use24h } = useStatus();
   const time = formatTimeOfDay(alarm.time, use24h);
 
