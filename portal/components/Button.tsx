@@ -1,6 +1,7 @@
 import type { VNode } from "preact";
 
 import { Icon } from "./Icon";
+import { ignoreRepeatedClicks } from "./ignoreRepeatedClicks";
 
 interface ButtonProps {
   label: string;
@@ -16,10 +17,16 @@ export function Button({
   icon,
   variant = "text",
   type = "button",
+  onClick,
   ...attributes
 }: ButtonProps): VNode {
   return (
-    <button type={type} class={`button pressable ${variant}`} {...attributes}>
+    <button
+      type={type}
+      class={`button pressable ${variant}`}
+      onClick={ignoreRepeatedClicks(onClick)}
+      {...attributes}
+    >
       {icon && <Icon path={icon} />}
       {label}
     </button>

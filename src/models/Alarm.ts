@@ -1,5 +1,6 @@
 import * as v from "valibot";
 
+import { hasReadableContrast } from "./Color";
 import {
   booleanSchema,
   createIntegerSchema,
@@ -83,4 +84,40 @@ export function getAlarmFields(alarm: Alarm): AlarmFields {
     ([field]) => field in alarmFieldsSchema.entries,
   );
   return Object.fromEntries(fieldEntries) as AlarmFields;
+}
+
+/** The state of an alarm editor. */
+export interface AlarmEdit {
+  initialFields: AlarmFields;
+  fields: AlarmFields;
+}
+
+/** Saving trims the label and switches the alarm on. */
+export function getFieldsToSave({ fields }: AlarmEdit): AlarmFields {
+  return { ...fields, label: fields.label.trim(), enabled: true };
+}
+
+/** Leaves out unedited fields, so that saving keeps a change made elsewhere in the meantime. */
+export function getPatchToSave(edit: AlarmEdit): Partial<AlarmFields> {
+  const initialFields: Record<string, unknown> = edit.initialFields;
+  const patch = Object.fromEntries(
+    Object.entries(getFieldsToSave(edit)).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialFields[field]),
+    ),
+  );
+  // A new time or new days would otherwise clear a pause that the editor still shows.
+  const changesSchedule = "time" in patch || "days" in patch;
+  return {
+    ...patch,
+    ...(changesSchedule && { skipNextDate: edit.fields.skipNextDate }),
+    enabled: true,
+  };
+}
+
+/** Returns the reason for which an editor refuses to save `fields`, or null. */
+export function findRefusalReason(fields: AlarmFields): "refusedLabel" | "refusedColors" | null {
+  if (getLabelLength(fields.label) > MAX_LABEL_LENGTH) {
+    return "refusedLabel";
+  }
+  return hasReadableContrast(fields.overlayFg, fields.overlayBg) ? null : "refusedColors";
 }

@@ -105,6 +105,15 @@ test.describe("list", () => {
     await expect(page.getByRole("listitem")).toHaveCount(3);
   });
 
+  test("skips once on a double click", async ({ page, preview }) => {
+    const card = getAlarmCard(page, "Work");
+
+    await card.getByRole("button", { name: "Skip next" }).dblclick({ delay: 200 });
+
+    await expect(card.getByRole("button", { name: "Undo skip" })).toBeVisible();
+    await expectDeviceAlarm(preview, "Work", { skipNextDate: "2027-01-08" });
+  });
+
   test("restores a deleted alarm with Undo", async ({ page, preview }) => {
     await getButton(page, "Delete 6:45 AM alarm").click();
 

@@ -3,6 +3,7 @@ import type { VNode } from "preact";
 
 import type { AlarmResponse } from "../../../src/models/PortalApi";
 import { IconButton } from "../../components/IconButton";
+import { ignoreRepeatedClicks } from "../../components/ignoreRepeatedClicks";
 import { Switch } from "../../components/Switch";
 import { TimeDigits } from "../../components/TimeDigits";
 import { useStatus } from "../../hooks/useStatus";
@@ -16,13 +17,6 @@ import { SkipButton } from "./SkipButton";
 export function AlarmListItem({ alarm }: { alarm: AlarmResponse }): VNode {
   const { use24h } = useStatus();
   const time = formatTimeOfDay(alarm.time, use24h);
-
-  function handleDelete({ detail: clickCount }: MouseEvent): void {
-    // The second click of a double click lands on the card that replaced the deleted one.
-    if (clickCount < 2) {
-      deleteAlarmWithUndo(alarm.id, use24h);
-    }
-  }
 
   return (
     <li class="card alarm-card" data-enabled={alarm.enabled}>
@@ -47,7 +41,7 @@ export function AlarmListItem({ alarm }: { alarm: AlarmResponse }): VNode {
           variant="muted"
           icon={mdiTrashCanOutline}
           label={t("alarms.delete", { time })}
-          onClick={handleDelete}
+          onClick={ignoreRepeatedClicks(() => deleteAlarmWithUndo(alarm.id, use24h))}
         />
       </div>
     </li>

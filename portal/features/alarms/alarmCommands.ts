@@ -1,4 +1,9 @@
-import type { AlarmFields } from "../../../src/models/Alarm";
+import {
+  type AlarmEdit,
+  type AlarmFields,
+  getFieldsToSave,
+  getPatchToSave,
+} from "../../../src/models/Alarm";
 import type { AlarmResponse } from "../../../src/models/PortalApi";
 import * as api from "../../api/endpoints";
 import { t } from "../../i18n";
@@ -48,10 +53,12 @@ async function changeAlarm(
 }
 
 /** Creates the alarm if `alarmId` is null, or if it was deleted elsewhere during the edit. */
-export function saveAlarm(alarmId: string | null, fields: AlarmFields): Promise<boolean> {
+export function saveAlarm(alarmId: string | null, edit: AlarmEdit): Promise<boolean> {
   const savedAlarm = alarmsResource.store.getState().value?.find(({ id }) => id === alarmId);
   return changeAlarm(() =>
-    savedAlarm ? api.patchAlarm(savedAlarm.id, fields) : api.postAlarm(fields),
+    savedAlarm
+      ? api.patchAlarm(savedAlarm.id, getPatchToSave(edit))
+      : api.postAlarm(getFieldsToSave(edit)),
   );
 }
 

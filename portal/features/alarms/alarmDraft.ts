@@ -1,10 +1,9 @@
 import {
+  type AlarmEdit,
   type AlarmFields,
-  getLabelLength,
+  findRefusalReason,
   INITIAL_ALARM_TIME,
-  MAX_LABEL_LENGTH,
 } from "../../../src/models/Alarm";
-import { hasReadableContrast } from "../../../src/models/Color";
 import type { AlarmResponse, SettingsResponse } from "../../../src/models/PortalApi";
 import { createAlarmFields } from "../../../src/models/Settings";
 import { t } from "../../i18n";
@@ -12,11 +11,9 @@ import { Store } from "../../state/Store";
 import { hideToast, showToast } from "../../state/toast";
 import { getEditableFields, saveAlarm } from "./alarmCommands";
 
-export interface AlarmDraft {
+export interface AlarmDraft extends AlarmEdit {
   /** Null for a new alarm. */
   alarmId: string | null;
-  initialFields: AlarmFields;
-  fields: AlarmFields;
 }
 
 export interface AlarmFormProps {
@@ -51,23 +48,16 @@ export function hasUnsavedChanges(): boolean {
   return draft !== null && JSON.stringify(draft.fields) !== JSON.stringify(draft.initialFields);
 }
 
-/** The same reason is beside its field, which can be scrolled out of view. */
-function findRefusalReason({ label, overlayFg, overlayBg }: AlarmFields): string | null {
-  if (getLabelLength(label) > MAX_LABEL_LENGTH) {
-    return t("alarms.refusedLabel");
-  }
-  return hasReadableContrast(overlayFg, overlayBg) ? null : t("alarms.refusedColors");
-}
-
-/** Saving also switches the alarm on, as it does on the device. A failure keeps the draft. */
-export async function saveDraft({ alarmId, fields }: AlarmDraft): Promise<void> {
-  const refusalReason = findRefusalReason(fields);
+/** A failure keeps the draft. */
+export async function saveDraft(draft: AlarmDraft): Promise<void> {
+  const refusalReason = findRefusalReason(draft.fields);
   if (refusalReason) {
-    showToast(refusalReason);
+    // The same reason is beside its field, which can be scrolled out of view.
+    showToast(t(`alarms.${refusalReason}`));
     return;
   }
   hideToast();
-  if (await saveAlarm(alarmId, { ...fields, label: fields.label.trim(), enabled: true })) {
+  if (await saveAlarm(draft.alarmId, draft)) {
     closeDraft();
   }
 }

@@ -10,6 +10,7 @@ import { Icon } from "../../../components/Icon";
 import { IconAction } from "../../../components/IconAction";
 import { Touchable } from "../../../components/Touchable";
 import { DETAIL_SEPARATOR } from "../../../core/i18n/joinDetails";
+import { TEST_ALARM_ID } from "../../../models/AlarmState";
 import { useInstantFormats } from "../hooks/useInstantFormats";
 import type { Occurrence } from "../services/pendingOccurrences";
 import { CancelOccurrenceDialog } from "./CancelOccurrenceDialog";
@@ -29,7 +30,8 @@ export function NextAlarmChip({ occurrence, isCompact }: NextAlarmChipProps): Re
   const [confirmingKey, setConfirmingKey] = useState<string | null>(null);
   const occurrenceKey = `${occurrence.alarm.id} ${occurrence.atMs}`;
   const isSnooze = occurrence.date === null;
-  const label = isSnooze && occurrence.alarm.enabled ? t("alarm.snoozed") : occurrence.alarm.label;
+  const label =
+    isSnooze && occurrence.alarm.id !== TEST_ALARM_ID ? t("alarm.snoozed") : occurrence.alarm.label;
   const secondaryStyle = { color: colors.onSurfaceVariant };
 
   return (

@@ -3,7 +3,13 @@ import { useTranslation } from "react-i18next";
 import { logError } from "../../../core/logging";
 import { formatTimeOfDay } from "../../../core/time/timeFormats";
 import { useRuntime } from "../../../hooks/useRuntime";
-import { type Alarm, type AlarmFields, MAX_ALARM_COUNT } from "../../../models/Alarm";
+import {
+  type Alarm,
+  type AlarmEdit,
+  getFieldsToSave,
+  getPatchToSave,
+  MAX_ALARM_COUNT,
+} from "../../../models/Alarm";
 import { ValidationError } from "../../../models/validation";
 import { getSettings } from "../../../services/settings";
 import { showToast } from "../../../services/toasts";
@@ -17,7 +23,7 @@ import { requestNotificationPermission } from "../services/alarmDiagnostics";
 
 interface AlarmActions {
   /** Creates an alarm if `id` is undefined. Resolves to whether it was saved. */
-  saveAlarm(id: string | undefined, fields: AlarmFields): Promise<boolean>;
+  saveAlarm(id: string | undefined, edit: AlarmEdit): Promise<boolean>;
   switchAlarm(id: string, enabled: boolean): Promise<void>;
   deleteWithUndo(alarm: Alarm): Promise<void>;
 }
@@ -36,9 +42,11 @@ export function useAlarmActions(): AlarmActions {
     }
   }
 
-  async function saveAlarm(id: string | undefined, fields: AlarmFields): Promise<boolean> {
+  async function saveAlarm(id: string | undefined, edit: AlarmEdit): Promise<boolean> {
     try {
-      await (id === undefined ? createAlarm(runtime, fields) : patchAlarm(runtime, id, fields));
+      await (id === undefined
+        ? createAlarm(runtime, getFieldsToSave(edit))
+        : patchAlarm(runtime, id, getPatchToSave(edit)));
     } catch (error) {
       reportFailure(error);
       return false;

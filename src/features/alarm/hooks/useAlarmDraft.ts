@@ -6,12 +6,10 @@ import { alarmListAtom } from "../../../atoms/alarmAtoms";
 import { useRuntime } from "../../../hooks/useRuntime";
 import {
   type AlarmFields,
+  findRefusalReason,
   getAlarmFields,
-  getLabelLength,
   INITIAL_ALARM_TIME,
-  MAX_LABEL_LENGTH,
 } from "../../../models/Alarm";
-import { hasReadableContrast } from "../../../models/Color";
 import { createAlarmFields } from "../../../models/Settings";
 import { getSettings } from "../../../services/settings";
 import { hideToast, showToast } from "../../../services/toasts";
@@ -45,29 +43,16 @@ export function useAlarmDraft(alarmId: string | undefined): AlarmDraft {
     setFields((currentFields) => ({ ...currentFields, ...patch }));
   }
 
-  /** The same reason is beside its field, which can be scrolled out of view. */
-  function findRefusalReason(): string | null {
-    if (getLabelLength(fields.label) > MAX_LABEL_LENGTH) {
-      return t("alarm.refusedLabel");
-    }
-    return hasReadableContrast(fields.overlayFg, fields.overlayBg)
-      ? null
-      : t("alarm.refusedColors");
-  }
-
   async function saveDraft(): Promise<void> {
-    const refusalReason = findRefusalReason();
+    const refusalReason = findRefusalReason(fields);
     if (refusalReason) {
-      showToast(runtime, refusalReason);
+      // The same reason is beside its field, which can be scrolled out of view.
+      showToast(runtime, t(`alarm.${refusalReason}`));
       return;
     }
     hideToast(runtime);
     setStatus("saving");
-    const isSaved = await saveAlarm(savedAlarm?.id, {
-      ...fields,
-      label: fields.label.trim(),
-      enabled: true,
-    });
+    const isSaved = await saveAlarm(savedAlarm?.id, { initialFields, fields });
     setStatus(isSaved ? "finished" : "editing");
   }
 

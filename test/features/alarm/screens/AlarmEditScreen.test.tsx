@@ -1,13 +1,14 @@
 import { screen, within } from "@testing-library/react-native";
 
 import { buildTrackRow } from "../../../../dev/standins/storedData";
-import { getAlarms } from "../../../../src/features/alarm/services/alarmCommands";
-import { getNextRingMs } from "../../../support/alarms";
+import { getAlarms, patchAlarm } from "../../../../src/features/alarm/services/alarmCommands";
+import { ALARM_ID, getNextRingMs } from "../../../support/alarms";
 import {
   pressButton,
   pressControl,
   pressHardwareBack,
   renderApp,
+  runAndSettle,
   typeText,
   waitSeconds,
 } from "../../../support/renderApp";
@@ -53,6 +54,15 @@ test("saves the edited fields and returns to the list", async () => {
   await pressButton("Save");
 
   expect(screen.getByText("Gym · Tue")).toBeOnTheScreen();
+});
+
+test("keeps a change that the portal makes while the editor is open", async () => {
+  const { runtime } = await openSavedAlarm();
+  await runAndSettle(() => patchAlarm(runtime, ALARM_ID, { time: "05:30" }));
+
+  await typeText("Label", "Gym");
+
+  expect(await saveAndGetAlarm(runtime)).toMatchObject({ time: "05:30", label: "Gym" });
 });
 
 test("shows the time until the alarm rings", async () => {
