@@ -2,7 +2,7 @@ import { BackHandler } from "react-native";
 
 type BackPressHandler = Parameters<typeof BackHandler.addEventListener>[1];
 
-/** Makes the Escape key act as Android's Back button, which react-native-web lacks. */
+/** Sends Escape to the app's own Back handlers, which react-native-web lacks. */
 export function mapEscapeToBackButton(): void {
   const handlers = new Set<BackPressHandler>();
   BackHandler.addEventListener = (_eventName, handler) => {

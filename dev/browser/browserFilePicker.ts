@@ -7,7 +7,14 @@ export const browserFilePicker: FilePicker = {
       input.oncancel = () => resolve(null);
       input.onchange = () => {
         const file = input.files?.[0];
-        resolve(file ? { sizeBytes: file.size, readText: () => file.text() } : null);
+        resolve(
+          file
+            ? {
+                sizeBytes: file.size,
+                readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+              }
+            : null,
+        );
       };
       input.click();
     });

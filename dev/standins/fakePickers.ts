@@ -27,9 +27,7 @@ export class FakeFilePicker implements FilePicker {
 
   async pickFile(): Promise<PickedFile | null> {
     const bytes = this.pickedBytes;
-    return (
-      bytes && { sizeBytes: bytes.length, readText: async () => new TextDecoder().decode(bytes) }
-    );
+    return bytes && { sizeBytes: bytes.length, readBytes: async () => bytes };
   }
 
   async saveJsonFile(fileName: string, text: string): Promise<boolean> {

@@ -1,5 +1,7 @@
 import { Buffer } from "buffer";
 
+import { decodeJson } from "../decodeJson";
+
 const STATUS_TEXTS = {
   200: "OK",
   400: "Bad Request",
@@ -87,7 +89,7 @@ export function parseJsonBody({ headers, body }: HttpRequest): unknown {
     throw new HttpError(415, "Content-Type must be application/json");
   }
   try {
-    return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(body));
+    return decodeJson(body);
   } catch {
     throw new HttpError(400, "The body must be valid JSON in UTF-8");
   }

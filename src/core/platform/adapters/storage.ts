@@ -7,8 +7,7 @@ export interface KeyValueStorage {
 
 export interface PickedFile {
   sizeBytes: number;
-  /** Decodes the file as UTF-8, without a byte order mark. */
-  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
 }
 
 /** The system's document pickers. */

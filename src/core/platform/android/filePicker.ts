@@ -2,8 +2,6 @@ import { Directory, File } from "expo-file-system";
 
 import type { FilePicker } from "../adapters/storage";
 
-const BYTE_ORDER_MARK = /^\uFEFF/;
-
 async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
@@ -24,7 +22,7 @@ export const filePicker: FilePicker = {
     }
     return {
       sizeBytes: file.size,
-      readText: async () => (await file.text()).replace(BYTE_ORDER_MARK, ""),
+      readBytes: () => file.bytes(),
     };
   },
 

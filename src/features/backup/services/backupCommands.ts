@@ -38,7 +38,7 @@ export async function prepareRestore(runtime: Runtime): Promise<RestorePlan | nu
   if (file.sizeBytes > MAX_FILE_BYTES) {
     throw new BackupFileError(t("backup.errors.tooLarge"));
   }
-  return resolveSounds(runtime, parseBackup(await file.readText()));
+  return resolveSounds(runtime, parseBackup(await file.readBytes()));
 }
 
 function createRestoredAlarmState({ store, adapters }: Runtime, backup: Backup): AlarmState {

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 
+import { decodeJson } from "../../../core/decodeJson";
 import { t } from "../../../core/i18n";
 import {
   type Alarm,
@@ -59,9 +60,9 @@ export function serializeBackup({
   return `${JSON.stringify(backup, null, 2)}\n`;
 }
 
-function parseJson(text: string): unknown {
+function parseJson(bytes: Uint8Array): unknown {
   try {
-    return JSON.parse(text);
+    return decodeJson(bytes);
   } catch {
     throw new BackupFileError(t("backup.errors.notJson"));
   }
@@ -77,9 +78,16 @@ function validateBackup(data: unknown): Backup {
   return backup;
 }
 
-/** Throws a `BackupFileError` that names the cause if `text` is not a valid backup. */
-export function parseBackup(text: string): Backup {
-  const data = parseJson(text);
+function describeInvalidValue({ message }: ValidationError): string {
+  const [, alarmIndex, detail] = /^alarms\.(\d+)\.(.*)/.exec(message) ?? [];
+  return detail
+    ? t("backup.errors.invalidAlarm", { alarmNumber: Number(alarmIndex) + 1, detail })
+    : t("backup.errors.invalidValue", { detail: message });
+}
+
+/** Throws a `BackupFileError` that names the cause if `bytes` are not a valid backup. */
+export function parseBackup(bytes: Uint8Array): Backup {
+  const data = parseJson(bytes);
   if (!isPlainObject(data) || data.app !== APP_ID) {
     throw new BackupFileError(t("backup.errors.otherApp"));
   }
@@ -90,7 +98,7 @@ export function parseBackup(text: string): Backup {
     return validateBackup(data);
   } catch (error) {
     if (error instanceof ValidationError) {
-      throw new BackupFileError(t("backup.errors.invalidValue", { detail: error.message }));
+      throw new BackupFileError(describeInvalidValue(error));
     }
     throw error;
   }

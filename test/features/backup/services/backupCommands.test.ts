@@ -134,6 +134,7 @@ describe("a track of another device", () => {
 
 test.each([
   ["an empty file", "", "isn't valid JSON"],
+  ["a file saved as Latin-1", Buffer.from(BACKUP_TEXT.replace("☕", ""), "latin1"), "UTF-8"],
   ["a truncated file", BACKUP_TEXT.slice(0, 200), "isn't valid JSON"],
   ["another app's file", '{"version":1,"alarms":[]}', "isn't a Duskdial backup"],
   ["a newer version", editBackup({ formatVersion: 2 }), "newer version"],
@@ -145,12 +146,12 @@ test.each([
   [
     "an invalid alarm",
     editBackup({ alarms: [{ ...backupV1.alarms[0], time: "6.30" }] }),
-    "alarms.0.time must be a time",
+    /^Alarm 1 .*time must be a time/,
   ],
   [
     "unreadable colors",
     editBackup({ alarms: [{ ...backupV1.alarms[0], overlayFg: "#22237C" }] }),
-    "alarms.0.overlayFg must have a contrast ratio",
+    "overlayFg must have a contrast ratio",
   ],
   ["101 alarms", editBackup({ alarms: Array(101).fill(backupV1.alarms[0]) }), "at most 100"],
   ["a file above 1 MB", BACKUP_TEXT.padEnd(1_000_001), "larger than 1 MB"],
