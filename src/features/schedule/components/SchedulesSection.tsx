@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { RowCard } from "../../../components/Card";
@@ -21,9 +21,11 @@ function ScheduleCard({ icon, timeSetting, levelSetting }: ScheduleCardProps): R
   const { t } = useTranslation();
   const runtime = useRuntime();
   const time = useSetting(timeSetting);
+  const [lastTime, setLastTime] = useState<string>(INITIAL_SCHEDULE_TIMES[timeSetting]);
 
   function switchSchedule(isOn: boolean): void {
-    patchSettings(runtime, { [timeSetting]: isOn ? INITIAL_SCHEDULE_TIMES[timeSetting] : null });
+    setLastTime(time ?? lastTime);
+    patchSettings(runtime, { [timeSetting]: isOn ? lastTime : null });
   }
 
   return (

@@ -2,14 +2,41 @@ import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
 
-import { SPACE } from "../../../app/spacing";
+import { CORNER_RADIUS, SPACE, TOUCH_TARGET_SIZE } from "../../../app/spacing";
+import { DISABLED_OPACITY, useColors } from "../../../app/theme";
 import { currentTrackAtom, sleepTimerAtom } from "../../../atoms/playerAtoms";
-import { ActionButton } from "../../../components/ActionButton";
 import { AppDialog, DialogText } from "../../../components/AppDialog";
+import { Touchable } from "../../../components/Touchable";
 import { useRuntime } from "../../../hooks/useRuntime";
 import { SLEEP_TIMER_DURATIONS_MIN } from "../../../models/PlayQueue";
 import { cancelSleepTimer, startSleepTimer, startTrackEndTimer } from "../services/sleepTimer";
+
+interface TimerOptionProps {
+  label: string;
+  isChecked: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+function TimerOption({ label, isChecked, ...pressProps }: TimerOptionProps): ReactNode {
+  const colors = useColors();
+  const backgroundColor = isChecked ? colors.primary : colors.secondaryContainer;
+  const color = isChecked ? colors.onPrimary : colors.onSecondaryContainer;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChecked}
+      style={[styles.option, { backgroundColor }, pressProps.disabled && styles.disabled]}
+      {...pressProps}
+    >
+      <Text variant="labelLarge" style={{ color }}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 export function SleepTimerDialog({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -43,30 +70,35 @@ export function SleepTimerDialog({ onClose }: { onClose(): void }): ReactNode {
       }
     >
       <DialogText>{t("schedule.sleepTimer.description")}</DialogText>
-      <View style={styles.options}>
+      <View role="radiogroup" style={styles.options}>
         {SLEEP_TIMER_DURATIONS_MIN.map((durationMin) => (
-          <View key={durationMin} style={styles.option}>
-            <ActionButton
-              mode={durationMin === activeDurationMin ? "contained" : "contained-tonal"}
-              label={t("common.minutes", { count: durationMin })}
-              onPress={() => selectDuration(durationMin)}
-            />
-          </View>
-        ))}
-        <View style={styles.option}>
-          <ActionButton
-            mode={sleepTimer?.type === "trackEnd" ? "contained" : "contained-tonal"}
-            label={t("schedule.sleepTimer.trackEnd")}
-            disabled={!hasTrack}
-            onPress={selectTrackEnd}
+          <TimerOption
+            key={durationMin}
+            label={t("common.minutes", { count: durationMin })}
+            isChecked={durationMin === activeDurationMin}
+            onPress={() => selectDuration(durationMin)}
           />
-        </View>
+        ))}
+        <TimerOption
+          label={t("schedule.sleepTimer.trackEnd")}
+          isChecked={sleepTimer?.type === "trackEnd"}
+          disabled={!hasTrack}
+          onPress={selectTrackEnd}
+        />
       </View>
     </AppDialog>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm, paddingTop: SPACE.xs },
-  option: { flexGrow: 1, minWidth: 116 },
+  options: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm, paddingTop: SPACE.sm },
+  option: {
+    flexGrow: 1,
+    flexBasis: 120,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: CORNER_RADIUS.md,
+  },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -11,6 +11,7 @@ import {
   getZonedNow,
   type ZonedInstant,
 } from "../../../core/time/localTime";
+import { HOUR_MS } from "../../../models/durations";
 import type { Settings } from "../../../models/Settings";
 import {
   createAtomRecord,
@@ -31,7 +32,7 @@ const handledEventSchema = v.object({
   /** The schedule's times when the event was handled. */
   scheduleTimes: v.string(),
   /** The event's local date and time, or null if both schedules were off. */
-  localDateTime: v.nullable(v.string()),
+  localDateTime: v.nullable(v.pipe(v.string(), v.isoDateTime())),
 });
 
 /** The latest event that needs no action. It lets a manual change hold across a restart. */
@@ -61,6 +62,16 @@ function findLatestEvent(
   return elapsedEvents.sort((first, second) => second.atMs - first.atMs)[0];
 }
 
+/** Whether the local time has moved back a little across the event at `localDateTime`. */
+function isShortlyAhead(localDateTime: string | null, { nowMs, timeZone }: ZonedInstant): boolean {
+  if (localDateTime === null) {
+    return false;
+  }
+  const [date, time] = localDateTime.split("T");
+  const aheadMs = getInstantMs(date, time, timeZone) - nowMs;
+  return aheadMs > 0 && aheadMs <= HOUR_MS;
+}
+
 async function applyLatestEvent(runtime: Runtime): Promise<void> {
   if (
     !(await loadRecord(runtime, handledEventRecord)) ||
@@ -69,20 +80,19 @@ async function applyLatestEvent(runtime: Runtime): Promise<void> {
     return;
   }
   const settings = getSettings(runtime);
-  const latestEvent = findLatestEvent(
-    listEvents(settings),
-    getZonedNow(runtime.adapters.timeSource),
-  );
+  const now = getZonedNow(runtime.adapters.timeSource);
+  const latestEvent = findLatestEvent(listEvents(settings), now);
   const scheduleTimes = `${settings.nightDimTime} ${settings.morningBrightTime}`;
   const handledEvent = runtime.store.get(handledEventAtom);
-  runtime.store.set(handledEventAtom, {
-    scheduleTimes,
-    localDateTime: latestEvent?.localDateTime ?? null,
-  });
+  const isSameSchedule = handledEvent?.scheduleTimes === scheduleTimes;
+  if (isSameSchedule && isShortlyAhead(handledEvent.localDateTime, now)) {
+    return;
+  }
+  const localDateTime = latestEvent?.localDateTime ?? null;
+  runtime.store.set(handledEventAtom, { scheduleTimes, localDateTime });
 
   // A schedule that has just been edited starts with its next event, not with its last one.
-  const isSameSchedule = handledEvent?.scheduleTimes === scheduleTimes;
-  if (latestEvent && isSameSchedule && handledEvent.localDateTime !== latestEvent.localDateTime) {
+  if (latestEvent && isSameSchedule && handledEvent.localDateTime !== localDateTime) {
     await patchSettings(runtime, { brightness: latestEvent.levelPct / 100 });
   }
   await saveRecord(runtime, handledEventRecord);
