@@ -6,5 +6,5 @@ import { MUSIC_DIRECTORY } from "./test/e2e/support/testMusic";
 export default defineConfig({
   ...createPreviewConfig(5181, { MUSIC_DIR: MUSIC_DIRECTORY }),
   testDir: "test/e2e",
-  globalSetup: "./test/e2e/support/testMusic.ts",
+  globalSetup: "./test/e2e/support/globalSetup.ts",
 });

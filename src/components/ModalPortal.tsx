@@ -5,6 +5,8 @@ import { Portal } from "react-native-paper";
 
 const openModalCountAtom = atom(0);
 
+export const hasOpenModalAtom = atom((get) => get(openModalCountAtom) > 0);
+
 /** Renders `children` above the screens, which screen readers then skip. */
 export function ModalPortal({ children }: { children: ReactNode }): ReactNode {
   const setOpenModalCount = useSetAtom(openModalCountAtom);
@@ -35,7 +37,7 @@ export function CoverableLayer({
 
 /** The host of every `ModalPortal` inside `children`. */
 export function ModalHost({ children }: { children: ReactNode }): ReactNode {
-  const hasOpenModal = useAtomValue(openModalCountAtom) > 0;
+  const hasOpenModal = useAtomValue(hasOpenModalAtom);
   return (
     <Portal.Host>
       <CoverableLayer isCovered={hasOpenModal}>{children}</CoverableLayer>

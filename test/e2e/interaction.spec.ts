@@ -37,6 +37,20 @@ test("the first tap on a dimmed clock only wakes it", async ({ page }) => {
   await expect(getButton(page, "Pause")).toBeVisible();
 });
 
+test("a double tap on a dialog's button does not reach the Clock", async ({ page }) => {
+  await getButton(page, "Cancel next alarm").click();
+  await getButton(page, "Skip").hover();
+  await page.clock.pauseAt("2027-01-07T21:05:55Z");
+
+  await page.mouse.down();
+  await page.mouse.up();
+  await expect(getButton(page, "Skip")).toBeHidden();
+  await page.mouse.click(...CENTER);
+
+  await expect(getButton(page, "Play")).toBeVisible();
+  expect(await page.locator("audio#music").getAttribute("src")).toBeNull();
+});
+
 test("a swipe deletes an alarm, and Undo restores it", async ({ page }) => {
   await getButton(page, "Alarms").click();
   const workSwitch = page.getByRole("switch", { name: "6:45 AM alarm" });

@@ -48,7 +48,7 @@ const backupFile = readFileSync(path.join(__dirname, "../fixtures/backup-v1.json
 export const APP_STATES: Record<string, AppState> = {
   "clock-first-run": { scenario: "fresh" },
   "clock-playing": { scenario: "demo", steps: ["Play"] },
-  "clock-long-text": { scenario: "demo,long-text", steps: ["Sleep timer", "30 min"] },
+  "clock-long-text": { scenario: "demo,long-text", steps: ["Sleep timer", selectRadio("30 min")] },
   "clock-large": { scenario: "demo,large-clock" },
   "clock-date-above": { scenario: "demo,date-above" },
   "clock-dimmed": { scenario: "demo,dimmed", steps: [waitUntilDimmed] },

@@ -24,7 +24,7 @@ function writeMusicFile(directoryName: string, fileName: string, content: Buffer
 }
 
 /** Writes the sample albums, untagged files with special names, and a directory with a bad file. */
-export default function writeTestMusic() {
+export function writeTestMusic() {
   writeSampleMusic(MUSIC_DIRECTORY);
   SPECIAL_FILE_NAMES.forEach((fileName) =>
     writeMusicFile("Special #names", fileName, encodeSineWave(30)),

@@ -17,7 +17,7 @@ import { useClockPalette } from "../hooks/useClockAppearance";
 import type { ClockLayout } from "../services/getClockLayout";
 import { ClockIcons } from "./ClockIcons";
 
-/** A narrower single row has no room for the whole alarm chip beside another chip. */
+/** A narrower single row has no room for the whole alarm chip beside the sleep timer. */
 const WIDE_BAR_MIN_WIDTH = 720;
 
 function DimmedLabel({ icon, text }: { icon: IconName; text: string }): ReactNode {
@@ -41,9 +41,8 @@ export function ClockTopBar({ layout: { isStacked, width } }: { layout: ClockLay
   const loginNotice = useLoginBlockedNotice();
   const notice = alarmNotice ?? loginNotice;
   const hasSleepTimer = useAtomValue(sleepTimerAtom) !== null;
-  const isNarrow = !isStacked && width < WIDE_BAR_MIN_WIDTH;
-  const isChipHidden = isNarrow && notice !== null;
-  const isChipCompact = isNarrow ? hasSleepTimer : notice !== null && !isStacked;
+  const isChipCompact =
+    !isStacked && (notice !== null || (hasSleepTimer && width < WIDE_BAR_MIN_WIDTH));
   const statusStyle = isStacked ? styles.statusColumn : styles.statusRow;
 
   if (isDimmed) {
@@ -57,9 +56,7 @@ export function ClockTopBar({ layout: { isStacked, width } }: { layout: ClockLay
   return (
     <View style={isStacked ? styles.stackedBar : styles.bar}>
       <View style={statusStyle}>
-        {occurrence && !isChipHidden && (
-          <NextAlarmChip occurrence={occurrence} isCompact={isChipCompact} />
-        )}
+        {occurrence && <NextAlarmChip occurrence={occurrence} isCompact={isChipCompact} />}
         {notice && <Notice {...notice} />}
       </View>
       <ClockIcons />

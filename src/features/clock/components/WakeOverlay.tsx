@@ -5,7 +5,7 @@ import { Pressable, StyleSheet } from "react-native";
 import { useRuntime } from "../../../hooks/useRuntime";
 import { wakeDisplay } from "../services/autoDim";
 
-/** Covers the dimmed Clock until the end of the first touch, so that this touch only wakes it. */
+/** Covers the Clock until the end of the first touch, so that this touch only wakes it. */
 export function WakeOverlay(): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();

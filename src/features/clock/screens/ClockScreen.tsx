@@ -20,6 +20,7 @@ import { BrightnessRampGlow } from "../components/BrightnessRampGlow";
 import { ClockDate } from "../components/ClockTime";
 import { ClockTimeButton } from "../components/ClockTimeButton";
 import { ClockTopBar } from "../components/ClockTopBar";
+import { DoubleTapGuard } from "../components/DoubleTapGuard";
 import { GestureHint } from "../components/GestureHint";
 import { LevelBubble } from "../components/LevelBubble";
 import { PixelShiftLayer } from "../components/PixelShiftLayer";
@@ -87,7 +88,8 @@ export function ClockScreen({ navigation }: ScreenProps<"Clock">): ReactNode {
           </PixelShiftLayer>
         </View>
       </GestureDetector>
-      {isDimmed && <WakeOverlay />}
+      {(isDimmed || isRamping) && <WakeOverlay />}
+      <DoubleTapGuard />
     </ThemeProvider>
   );
 }

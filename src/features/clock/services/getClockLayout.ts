@@ -1,7 +1,7 @@
 import { getTimeWidthRatio } from "../../../app/digitFonts";
 import { SPACE, TOUCH_TARGET_SIZE, TWO_PANE_MIN_WIDTH } from "../../../app/spacing";
 import { clamp } from "../../../core/math";
-import type { Settings } from "../../../models/Settings";
+import { SETTING_RANGES, type Settings } from "../../../models/Settings";
 import { getTimeParts } from "../../../models/TimeOfDay";
 import { MAX_SHIFT_FRACTION, type Size } from "./getPixelShift";
 
@@ -35,9 +35,10 @@ export type LayoutSettings = Pick<
   "clockSizePct" | "dateOffsetPct" | "clockFace" | "use24h"
 >;
 
-// At 100%, the digits take this share of the screen's height or of the usable width.
+// At 100%, the digits take this share of the screen's height or of the largest size that fits.
 const DIGIT_HEIGHT_FRACTION = 0.435;
-const TIME_WIDTH_FRACTION = 0.86;
+const BASE_FILL_FRACTION = 0.86;
+const MAX_SCALE = SETTING_RANGES.clockSizePct.max / 100;
 
 /** The date's preferred line height and gap, as fractions of the screen's shorter side. */
 const DATE_HEIGHT_FRACTION = 0.085;
@@ -57,15 +58,18 @@ function getDigitHeight(screen: Size, width: number, area: Band, settings: Layou
     settings.clockFace,
   );
   const fullWidthHeight = width / widthRatio;
+  const maxHeight = Math.min(fullWidthHeight, area.height - MIN_DATE_HEIGHT - MIN_DATE_GAP);
   const baseHeight = Math.min(
     screen.height * DIGIT_HEIGHT_FRACTION,
-    fullWidthHeight * TIME_WIDTH_FRACTION,
+    maxHeight * BASE_FILL_FRACTION,
   );
-  return Math.min(
-    (baseHeight * settings.clockSizePct) / 100,
-    fullWidthHeight,
-    area.height - MIN_DATE_HEIGHT - MIN_DATE_GAP,
-  );
+  const scale = settings.clockSizePct / 100;
+  if (scale <= 1) {
+    return baseHeight * scale;
+  }
+  // If the largest size does not fit, the remaining room is spread over all steps above 100%.
+  const growth = Math.min(baseHeight * MAX_SCALE, maxHeight) - baseHeight;
+  return baseHeight + (growth * (scale - 1)) / (MAX_SCALE - 1);
 }
 
 /**

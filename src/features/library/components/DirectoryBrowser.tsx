@@ -53,6 +53,7 @@ export function DirectoryBrowser({ selectedPath, onSelect }: DirectoryBrowserPro
   const defaultDirectory =
     directories.find(({ path }) => path === currentTrack?.directory) ?? directories[0];
   const openPath = selectedPath ?? (isTwoPane ? defaultDirectory.path : null);
+  const openTrackCount = directories.find(({ path }) => path === openPath)?.trackCount;
   return (
     <PaneRow>
       {/* Hidden and not unmounted, so that the list keeps its scroll position. */}
@@ -61,7 +62,8 @@ export function DirectoryBrowser({ selectedPath, onSelect }: DirectoryBrowserPro
       </View>
       {openPath !== null && (
         <ListCard weight={TRACK_PANE_WEIGHT}>
-          <DirectoryTracks directory={openPath} />
+          {/* The key reloads the tracks if a refresh finds that their number has changed. */}
+          <DirectoryTracks key={openTrackCount} directory={openPath} />
         </ListCard>
       )}
     </PaneRow>

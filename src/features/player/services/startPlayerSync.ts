@@ -1,3 +1,5 @@
+import { atom } from "jotai/vanilla";
+
 import { isRingingAtom } from "../../../atoms/alarmAtoms";
 import {
   isPlayingAtom,
@@ -15,6 +17,8 @@ import { pausePlayback } from "./playerCommands";
 import { handlePlayerEvent } from "./playerEvents";
 import { isPlayerLoaded, matchPlaybackMode, runQueueTask, updateNextItem } from "./playerSession";
 import { saveQueue } from "./queueStorage";
+
+const playsDuringAlarmAtom = atom((get) => get(isPlayingAtom) && get(isRingingAtom));
 
 function updatePlayOrder(runtime: Runtime): Promise<void> {
   return runQueueTask(runtime, async (currentQueue) => {
@@ -41,8 +45,8 @@ export function startPlayerSync(runtime: Runtime): Disposer {
     store.sub(playerGainAtom, () => applyGain(runtime)),
     store.sub(positionSampleAtom, () => saveQueue(runtime)),
     repeatEveryMinute(runtime, isPlayingAtom, () => saveQueue(runtime)),
-    store.sub(isRingingAtom, () => {
-      if (store.get(isRingingAtom)) {
+    store.sub(playsDuringAlarmAtom, () => {
+      if (store.get(playsDuringAlarmAtom)) {
         pausePlayback(runtime);
       }
     }),

@@ -5,6 +5,7 @@ import { storeRecord } from "../../../../dev/standins/storedData";
 import { playDirectory } from "../../../../src/features/player/services/playerCommands";
 import {
   pressButton,
+  pressControl,
   readAnimatedStyle,
   renderApp,
   runAndSettle,
@@ -174,7 +175,7 @@ describe("sleep timer", () => {
   test("shows the time left", async () => {
     await renderPlayingApp({ settings: { dimEnabled: false } });
     await pressButton("Sleep timer");
-    await pressButton("30 min");
+    await pressControl("radio", "30 min");
 
     await waitMinutes(2);
 
@@ -184,7 +185,7 @@ describe("sleep timer", () => {
   test("can be turned off", async () => {
     await renderPlayingApp();
     await pressButton("Sleep timer");
-    await pressButton("End of track");
+    await pressControl("radio", "End of track");
 
     await pressButton("Sleep timer: 3 min");
     await pressButton("Turn off");

@@ -85,6 +85,16 @@ test.each([
   expect(Math.abs(fraction - expectedFraction)).toBeLessThan(0.01);
 });
 
+test("keeps growing up to 150% on a screen that limits the size", () => {
+  const [smallerHeight, largerHeight] = [140, 150].map(
+    (clockSizePct) =>
+      getClockLayout({ width: 640, height: 360 }, NO_INSETS, { ...INITIAL_SETTINGS, clockSizePct })
+        .digits.height,
+  );
+
+  expect(largerHeight).toBeGreaterThan(smallerHeight);
+});
+
 test("moves the date by its share of the screen's height where there is room", () => {
   const centeredTop = getPhoneLayout({ clockSizePct: 50 }).date.top;
 

@@ -91,6 +91,15 @@ test("refreshes each time it opens", async () => {
   expect(screen.getByText("Track 4")).toBeOnTheScreen();
 });
 
+test("refreshes the open folder on return to the app", async () => {
+  const { device } = await openLibrary();
+  device.mediaIndex.rows = buildAlbum(4);
+
+  await runAndSettle(() => device.process.moveToForeground());
+
+  expect(screen.getByText("Track 4")).toBeOnTheScreen();
+});
+
 test("marks the current track", async () => {
   await openLibrary();
   await pressButton(/Track 2/);
