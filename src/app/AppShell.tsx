@@ -8,6 +8,8 @@ import { isRingingAtom } from "../atoms/alarmAtoms";
 import { renderPaperIcon } from "../components/Icon";
 import { CoverableLayer, ModalHost } from "../components/ModalPortal";
 import { RingingOverlay } from "../features/alarm/components/RingingOverlay";
+import { wakeDisplay } from "../features/clock/services/autoDim";
+import { useRuntime } from "../hooks/useRuntime";
 import { useSetting } from "../hooks/useSetting";
 import { ScreenStack } from "../navigation/ScreenStack";
 import { DARK_THEME, LIGHT_THEME } from "./theme";
@@ -15,6 +17,7 @@ import { DARK_THEME, LIGHT_THEME } from "./theme";
 const PAPER_SETTINGS = { icon: renderPaperIcon };
 
 export function AppShell(): ReactNode {
+  const runtime = useRuntime();
   const themeSetting = useSetting("theme");
   const systemScheme = useColorScheme();
   const isMotionReduced = useReducedMotion();
@@ -32,7 +35,7 @@ export function AppShell(): ReactNode {
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       {/* Dialogs render in this inner host, so that the ringing overlay covers them too. */}
       <CoverableLayer isCovered={isRinging}>
-        <ModalHost>
+        <ModalHost onModalTouch={() => wakeDisplay(runtime)}>
           <ScreenStack />
         </ModalHost>
       </CoverableLayer>

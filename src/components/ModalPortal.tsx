@@ -35,13 +35,28 @@ export function CoverableLayer({
   );
 }
 
+interface ModalHostProps {
+  children: ReactNode;
+  onModalTouch(): void;
+}
+
 /** The host of every `ModalPortal` inside `children`. */
-export function ModalHost({ children }: { children: ReactNode }): ReactNode {
+export function ModalHost({ children, onModalTouch }: ModalHostProps): ReactNode {
   const hasOpenModal = useAtomValue(hasOpenModalAtom);
+
+  function handleTouchCapture(): boolean {
+    if (hasOpenModal) {
+      onModalTouch();
+    }
+    return false;
+  }
+
   return (
-    <Portal.Host>
-      <CoverableLayer isCovered={hasOpenModal}>{children}</CoverableLayer>
-    </Portal.Host>
+    <View style={styles.layer} onStartShouldSetResponderCapture={handleTouchCapture}>
+      <Portal.Host>
+        <CoverableLayer isCovered={hasOpenModal}>{children}</CoverableLayer>
+      </Portal.Host>
+    </View>
   );
 }
 

@@ -51,6 +51,16 @@ test("a double tap on a dialog's button does not reach the Clock", async ({ page
   expect(await page.locator("audio#music").getAttribute("src")).toBeNull();
 });
 
+test("a touch on a dialog postpones dimming", async ({ page }) => {
+  await getButton(page, "Sleep timer").click();
+  await page.clock.fastForward(35_000);
+
+  await page.getByRole("heading", { name: "Sleep timer" }).click();
+  await page.clock.fastForward(35_000);
+
+  expect(await page.evaluate(() => window.device.display.brightness)).toBe(1);
+});
+
 test("a swipe deletes an alarm, and Undo restores it", async ({ page }) => {
   await getButton(page, "Alarms").click();
   const workSwitch = page.getByRole("switch", { name: "6:45 AM alarm" });

@@ -85,7 +85,7 @@ export async function deleteAlarmWithUndo(alarmId: string, use24h: boolean): Pro
   });
   if (alarm) {
     const message = t("alarms.deleted", { time: formatTimeOfDay(alarm.time, use24h) });
-    showToast(message, () => saveAlarm(null, getEditableFields(alarm)));
+    showToast(message, () => changeAlarm(() => api.postAlarm(getEditableFields(alarm))));
     statusResource.refresh();
   }
 }
