@@ -17,7 +17,7 @@ function HintLabel({ icon, text }: { icon: IconName; text: string }): ReactNode 
   return (
     <View style={styles.label}>
       <Icon name={icon} size={20} color={color} />
-      <Text variant="bodySmall" style={{ color }}>
+      <Text variant="bodySmall" style={[styles.text, { color }]}>
         {text}
       </Text>
     </View>
@@ -40,8 +40,12 @@ export function GestureHint({ layout }: { layout: ClockLayout }): ReactNode {
         <HintLabel icon="gesture-tap" text={t("clock.hints.tap")} />
       </View>
       <View style={[styles.band, isStacked ? belowDate : date]}>
-        <HintLabel icon="gesture-swipe-vertical" text={t("clock.hints.volume")} />
-        <HintLabel icon="gesture-swipe-vertical" text={t("clock.hints.brightness")} />
+        <View style={!isStacked && styles.besideDate}>
+          <HintLabel icon="gesture-swipe-vertical" text={t("clock.hints.volume")} />
+        </View>
+        <View style={!isStacked && styles.besideDate}>
+          <HintLabel icon="gesture-swipe-vertical" text={t("clock.hints.brightness")} />
+        </View>
       </View>
     </>
   );
@@ -57,6 +61,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
     pointerEvents: "none",
   },
+  besideDate: { maxWidth: "23%" },
+  text: { flexShrink: 1 },
   centered: { justifyContent: "center" },
   label: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
 });
