@@ -79,7 +79,7 @@ export const alarmStatusSchema = v.object({
 export type Alarm = AlarmFields & v.InferOutput<typeof alarmStatusSchema>;
 
 /** Returns the editable fields of `alarm`, without its status. */
-export function getAlarmFields(alarm: Alarm): AlarmFields {
+export function getAlarmFields(alarm: AlarmFields): AlarmFields {
   const fieldEntries = Object.entries(alarm).filter(
     ([field]) => field in alarmFieldsSchema.entries,
   );

@@ -1,6 +1,6 @@
 import {
   type AlarmEdit,
-  type AlarmFields,
+  getAlarmFields,
   getFieldsToSave,
   getPatchToSave,
 } from "../../../src/models/Alarm";
@@ -10,16 +10,6 @@ import { t } from "../../i18n";
 import { formatTimeOfDay, formatTimeUntil } from "../../i18n/formats";
 import { alarmsResource, statusResource } from "../../state/resources";
 import { showToast } from "../../state/toast";
-
-export function getEditableFields({
-  id: _id,
-  snoozeUntil: _snoozeUntil,
-  nextOccurrenceMs: _nextOccurrenceMs,
-  skipActive: _skipActive,
-  ...fields
-}: AlarmResponse): AlarmFields {
-  return fields;
-}
 
 /** Replaces or adds `changedAlarm`, and keeps the device's order by time of day. */
 function upsertAlarm(alarms: AlarmResponse[], changedAlarm: AlarmResponse): AlarmResponse[] {
@@ -85,7 +75,7 @@ export async function deleteAlarmWithUndo(alarmId: string, use24h: boolean): Pro
   });
   if (alarm) {
     const message = t("alarms.deleted", { time: formatTimeOfDay(alarm.time, use24h) });
-    showToast(message, () => changeAlarm(() => api.postAlarm(getEditableFields(alarm))));
+    showToast(message, () => changeAlarm(() => api.postAlarm(getAlarmFields(alarm))));
     statusResource.refresh();
   }
 }

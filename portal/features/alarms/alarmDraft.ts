@@ -2,6 +2,7 @@ import {
   type AlarmEdit,
   type AlarmFields,
   findRefusalReason,
+  getAlarmFields,
   INITIAL_ALARM_TIME,
 } from "../../../src/models/Alarm";
 import type { AlarmResponse, SettingsResponse } from "../../../src/models/PortalApi";
@@ -9,7 +10,7 @@ import { createAlarmFields } from "../../../src/models/Settings";
 import { t } from "../../i18n";
 import { Store } from "../../state/Store";
 import { hideToast, showToast } from "../../state/toast";
-import { getEditableFields, saveAlarm } from "./alarmCommands";
+import { saveAlarm } from "./alarmCommands";
 
 export interface AlarmDraft extends AlarmEdit {
   /** Null for a new alarm. */
@@ -30,7 +31,7 @@ export function openNewDraft(settings: SettingsResponse): void {
 }
 
 export function openDraft(alarm: AlarmResponse): void {
-  const fields = getEditableFields(alarm);
+  const fields = getAlarmFields(alarm);
   draftStore.setState({ alarmId: alarm.id, initialFields: fields, fields });
 }
 

@@ -88,7 +88,6 @@ export interface MusicPlayer {
   play(): Promise<void>;
   pause(): Promise<void>;
   seekTo(positionMs: number): Promise<void>;
-  getPositionMs(): Promise<number>;
   /** Scales the player's output from 0 to 1 and leaves the stream volume unchanged. */
   setGain(gain: number): Promise<void>;
   subscribe(listener: Listener<PlayerEvent>): Disposer;

@@ -93,10 +93,6 @@ export class AndroidMusicPlayer implements MusicPlayer {
     return this.runCommand(() => TrackPlayer.seekTo(positionMs / 1000));
   }
 
-  getPositionMs(): Promise<number> {
-    return this.runCommand(readPositionMs);
-  }
-
   setGain(gain: number): Promise<void> {
     return this.runCommand(() => TrackPlayer.setVolume(gain));
   }
